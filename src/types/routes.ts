@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { DateKey, MonthKey } from './model';
+import type { ImportDetails } from './transfer';
+
+export type TabRoutes = {
+  /** `month` asks the calendar to go there. */
+  Calendar: { month: MonthKey } | undefined;
+  Summary: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Day: { date: DateKey };
+  Year: { year: number };
+  Target: undefined;
+  Export: undefined;
+  Import: undefined;
+  ImportDetails: ImportDetails;
+  About: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,85 @@
+import type { ComponentType } from 'react';
+import type { DateKey, Reminder, Settings, Status } from './model';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** A tap on a reminder; `status` is set when it hit one of the buttons. */
+export interface ReminderResponse {
+  day: DateKey;
+  status?: Status;
+}
+
+export interface Notifier {
+  requestPermission(): Promise<boolean>;
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+  /** Replaces a pending reminder for the same day. */
+  schedule(reminder: Reminder, text: string): Promise<void>;
+  showNow(day: DateKey, text: string): Promise<void>;
+  /** Leaves delivered reminders in the tray. */
+  cancelAll(): Promise<void>;
+  dismissDelivered(isAnswered: (day: DateKey) => boolean): Promise<void>;
+  /** Reports each tap once, the one that launched the app included. Returns an unsubscribe. */
+  onResponse(listener: (response: ReminderResponse) => void): () => void;
+}
+
+export interface ReadableFile {
+  name: string;
+  /** In bytes; null where the system does not tell. */
+  size: number | null;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface FolderFile extends ReadableFile {
+  modifiedAt: number;
+}
+
+export interface PickedFile extends ReadableFile {
+  /** Deletes the copy that the picker made. */
+  release(): void;
+}
+
+/** The app's import and export folder, and the ways in and out of it. */
+export interface Files {
+  list(): Promise<FolderFile[]>;
+  read(name: string): Promise<Uint8Array>;
+  /** Not atomic: a failure can leave part of the text behind. */
+  write(name: string, text: string): Promise<void>;
+  /** Rejects when the new name is taken. */
+  rename(name: string, newName: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  share(name: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pick(): Promise<PickedFile | null>;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, by mode. */
+  value: string;
+  onChange(value: string): void;
+}
+
+export interface Device {
+  tapFeedback(): void;
+  uses24Hours(): boolean;
+  /** Themes what the system draws: the window, the keyboard and the pickers. */
+  applyTheme(mode: Settings['themeMode'], background: string): void;
+  hideSplash(): void;
+}
+
+/** Everything the app needs from a phone. An entry point hands it in. */
+export interface Services {
+  storage: KeyValueStorage;
+  notifier: Notifier;
+  files: Files;
+  device: Device;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}
