@@ -1,0 +1,58 @@
+import type { Changes, DateKey, DateRange, DayEntry, Log, MonthKey } from '../types/model';
+import { isWithin, monthOf, monthsOf } from './dates';
+
+export const entryOn = (log: Log, date: DateKey) => log[monthOf(date)]?.[date];
+
+export const entriesOfMonth = (log: Log, month: MonthKey): DayEntry[] =>
+  Object.values(log[month] ?? {}).sort((a, b) => (a.date < b.date ? -1 : 1));
+
+export const entriesWithin = (log: Log, range: DateRange) =>
+  monthsOf(range)
+    .flatMap((month) => entriesOfMonth(log, month))
+    .filter(({ date }) => isWithin(date, range));
+
+export const allEntries = (log: Log) =>
+  Object.keys(log)
+    .sort()
+    .flatMap((month) => entriesOfMonth(log, month));
+
+export const countEntries = (log: Log) =>
+  Object.values(log).reduce((sum, month) => sum + Object.keys(month).length, 0);
+
+export const isEmpty = (log: Log) => Object.keys(log).length === 0;
+
+/** Untouched months keep their identity, and a month left without entries is dropped. */
+export function applyChanges(log: Log, changes: Changes): Log {
+  const touched: Record<MonthKey, Record<DateKey, DayEntry>> = {};
+  for (const [date, entry] of Object.entries(changes)) {
+    const month = (touched[monthOf(date)] ??= { ...log[monthOf(date)] });
+    if (entry) month[date] = entry;
+    else delete month[date];
+  }
+  const next = { ...log, ...touched };
+  for (const [month, entries] of Object.entries(touched)) {
+    if (Object.keys(entries).length === 0) delete next[month];
+  }
+  return next;
+}
+
+export const changesFor = (
+  dates: readonly DateKey[],
+  entryFor: (date: DateKey) => DayEntry | null | undefined,
+): Changes => Object.fromEntries(dates.map((date) => [date, entryFor(date) ?? null]));
+
+export function toLog(entries: readonly DayEntry[]): Log {
+  const log: Record<MonthKey, Record<DateKey, DayEntry>> = {};
+  for (const entry of entries) (log[monthOf(entry.date)] ??= {})[entry.date] = entry;
+  return log;
+}
+
+export const changedMonths = (before: Log, after: Log): MonthKey[] =>
+  Object.keys({ ...before, ...after }).filter((month) => before[month] !== after[month]);
+
+export function changesBetween(before: Log, after: Log): Changes {
+  const dates = changedMonths(before, after)
+    .flatMap((month) => Object.keys({ ...before[month], ...after[month] }))
+    .filter((date) => entryOn(before, date) !== entryOn(after, date));
+  return changesFor(dates, (date) => entryOn(after, date));
+}

@@ -1,0 +1,16 @@
+import type { DateKey, MonthKey } from '../types/model';
+import { daysOfMonth, makeDate, monthNumberOf, weekdayOf, yearOf } from './dates';
+import { clamp } from './numbers';
+
+/** How many empty cells stand before the 1st. */
+export const leadingBlanks = (month: MonthKey, firstDay: number) =>
+  (weekdayOf(`${month}-01`) - firstDay + 7) % 7;
+
+/** The day nearest to a point, given as fractions of the grid's width and height. */
+export function dateAtPoint(month: MonthKey, firstDay: number, x: number, y: number): DateKey {
+  const blanks = leadingBlanks(month, firstDay);
+  const { length } = daysOfMonth(month);
+  const rows = Math.ceil((blanks + length) / 7);
+  const cell = clamp(Math.floor(y * rows), 0, rows - 1) * 7 + clamp(Math.floor(x * 7), 0, 6);
+  return makeDate(yearOf(month), monthNumberOf(month), clamp(cell - blanks + 1, 1, length));
+}

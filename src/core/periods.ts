@@ -1,0 +1,62 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { FIRST_DATE, LAST_DATE, MAX_RANGE_DAYS } from '../constants/limits';
+import type { DateKey, DateRange, MonthKey } from '../types/model';
+import { lengthOf, monthAt, monthIndex, shiftDate, toDateKey, toMoment, weekdayOf } from './dates';
+
+const MONTHS_IN = { month: 1, quarter: 3, year: 12 } as const;
+
+/** A calendar unit counted from the one that holds today, so that it rolls over with the date. */
+export type Period =
+  { unit: 'week' | keyof typeof MONTHS_IN; offset: number } | { unit: 'custom'; range: DateRange };
+
+export const NAMED_PERIODS = [
+  { name: 'This week', unit: 'week', offset: 0 },
+  { name: 'This month', unit: 'month', offset: 0 },
+  { name: 'Last month', unit: 'month', offset: -1 },
+  { name: 'This quarter', unit: 'quarter', offset: 0 },
+  { name: 'This year', unit: 'year', offset: 0 },
+] as const;
+
+export const CUSTOM_PERIOD = 'Custom';
+
+/** Undefined once the arrows have stepped away from every named period. */
+export function nameOfPeriod(period: Period): string | undefined {
+  if (period.unit === 'custom') return CUSTOM_PERIOD;
+  return NAMED_PERIODS.find(({ unit, offset }) => unit === period.unit && offset === period.offset)
+    ?.name;
+}
+
+export function monthsFrom(month: MonthKey, count = 1): DateRange {
+  const start = `${month}-01`;
+  return { start, end: toDateKey(endOfMonth(addMonths(toMoment(start), count - 1))) };
+}
+
+export function rangeOfPeriod(period: Period, today: DateKey, firstDay: number): DateRange {
+  if (period.unit === 'custom') return period.range;
+  if (period.unit === 'week') {
+    const start = shiftDate(today, period.offset * 7 - ((weekdayOf(today) - firstDay + 7) % 7));
+    return { start, end: shiftDate(start, 6) };
+  }
+  const size = MONTHS_IN[period.unit];
+  return monthsFrom(monthAt((Math.floor(monthIndex(today) / size) + period.offset) * size), size);
+}
+
+export const supportedPart = ({ start, end }: DateRange): DateRange => ({
+  start: start < FIRST_DATE ? FIRST_DATE : start,
+  end: end > LAST_DATE ? LAST_DATE : end,
+});
+
+/** A custom range steps by its own length, and stops at the ends of the supported years. */
+export function stepPeriod(period: Period, step: 1 | -1): Period {
+  if (period.unit !== 'custom') return { unit: period.unit, offset: period.offset + step };
+  const days = lengthOf(period.range) * step;
+  const start = shiftDate(period.range.start, days);
+  const end = shiftDate(period.range.end, days);
+  return { unit: 'custom', range: supportedPart({ start, end }) };
+}
+
+export function rangeError(range: DateRange, maxDays = MAX_RANGE_DAYS): string | undefined {
+  if (range.start > range.end) return 'The start date must be on or before the end date';
+  return lengthOf(range) > maxDays ? `A range can span at most ${maxDays} days` : undefined;
+}

@@ -1,0 +1,39 @@
+import { MAX_IMPORT_BYTES, MEGABYTE } from '../../constants/limits';
+import type { ReadableFile } from '../../types/services';
+import type { ImportChoices, Reading, Work } from '../../types/transfer';
+import { Refusal, refuse, UNREADABLE_FILE } from '../refusal';
+import { readCsv } from './readCsv';
+import { readJson } from './readJson';
+import { unreadable } from './rowCollector';
+
+/** Stricter than a first bracket, which a CSV's title may have too. */
+const JSON_START = /^\s*(\{\s*["}]|\[\s*[{\]])/;
+
+export const byteLength = (text: string) => new TextEncoder().encode(text).length;
+
+export function checkImportSize(bytes: number) {
+  if (bytes > MAX_IMPORT_BYTES) {
+    throw new Refusal(UNREADABLE_FILE, `It is larger than ${MAX_IMPORT_BYTES / MEGABYTE} MB.`);
+  }
+}
+
+export async function textOfFile(file: ReadableFile): Promise<string> {
+  checkImportSize(file.size ?? 0);
+  const bytes = await file.bytes().catch(refuse(UNREADABLE_FILE, 'It could not be opened.'));
+  checkImportSize(bytes.length);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal(
+      UNREADABLE_FILE,
+      'It is not UTF-8 text. In your spreadsheet, save it as CSV UTF-8.',
+    );
+  }
+}
+
+/** The content decides the format; the file's name is never asked. */
+export function* readImport(source: string, choices: ImportChoices): Work<Reading> {
+  const text = source.replace(/^\uFEFF/, '');
+  if (!text.trim()) return unreadable('csv', 'It is empty.');
+  return yield* (JSON_START.test(text) ? readJson : readCsv)(text, choices);
+}

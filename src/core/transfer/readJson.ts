@@ -1,0 +1,60 @@
+import { SCHEMA_VERSION } from '../../constants/limits';
+import type { Settings } from '../../types/model';
+import type { ImportChoices, Reading, Work } from '../../types/transfer';
+import { isStatus, isTimestamp } from '../entries';
+import { isObject, parseJson } from '../json';
+import { validSettings } from '../settings';
+import { APP_ID } from './exportFile';
+import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
+
+/** A reminder needs this phone's permission, and onboarding belongs to this install. */
+function portableSettings(source: unknown): Partial<Settings> | undefined {
+  if (!isObject(source)) return undefined;
+  const { reminderEnabled, onboardingDone, schemaVersion, ...portable } = validSettings(source);
+  if (Object.keys(portable).length === 0) return undefined;
+  // A backup without the field was made with the target off.
+  return source.officeTarget === undefined ? { ...portable, officeTarget: undefined } : portable;
+}
+
+const timestamp = (value: unknown) => (isTimestamp(value) ? value : undefined);
+
+export function* readJson(text: string, choices: ImportChoices): Work<Reading> {
+  const parsed = parseJson(text);
+  const file = Array.isArray(parsed) ? { entries: parsed } : parsed;
+  if (!isObject(file))
+    return unreadable('json', 'It is not valid JSON. It may have been cut short.');
+  const { app = APP_ID, schemaVersion = SCHEMA_VERSION, entries } = file;
+  if (Number(schemaVersion) > SCHEMA_VERSION) {
+    return unreadable('json', 'It was made by a newer version of Dayperch. Update the app first.');
+  }
+  if (app !== APP_ID || Number.isNaN(Number(schemaVersion)) || !Array.isArray(entries)) {
+    return unreadable('json', 'It is JSON, but not a Dayperch export.');
+  }
+
+  const collector = createRowCollector('json', choices);
+  for (const [index, entry] of (entries as unknown[]).entries()) {
+    if (index % ROWS_PER_STEP === 0) yield index / entries.length;
+    const line = index + 1;
+    const fields = isObject(entry) ? entry : {};
+    const { date, status } = fields;
+    const note = fields.note ?? '';
+    if (typeof date !== 'string') collector.skip(line, () => 'It has no date');
+    else if (!/^\d{4}-\d\d-\d\d$/.test(date))
+      collector.skip(line, () => `${quoted(date)} is not written as YYYY-MM-DD`);
+    else if (typeof note !== 'string') collector.skip(line, () => 'Its note is not text');
+    else {
+      collector.add(
+        {
+          line,
+          date,
+          note,
+          createdAt: timestamp(fields.createdAt),
+          updatedAt: timestamp(fields.updatedAt),
+        },
+        typeof status === 'string' ? status.trim() : '',
+        isStatus(status) ? status : undefined,
+      );
+    }
+  }
+  return { ...collector.finish(), settings: portableSettings(file.settings) };
+}

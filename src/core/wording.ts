@@ -1,0 +1,84 @@
+import { STATUS_INFO, STATUSES } from '../constants/statuses';
+import type { DateKey, DateRange, DayEntry, MonthKey, Status, StatusCounts } from '../types/model';
+import { dayNumberOf, monthNumberOf, monthOf, shiftDate, weekdayOf, yearOf } from './dates';
+
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+
+type Width = 'long' | 'short';
+
+const cut = (name = '', width: Width) => (width === 'short' ? name.slice(0, 3) : name);
+
+export const weekdayName = (weekday: number, width: Width = 'long') =>
+  cut(WEEKDAY_NAMES[weekday], width);
+
+export const monthName = (month: MonthKey, width: Width = 'long') =>
+  cut(MONTH_NAMES[monthNumberOf(month) - 1], width);
+
+/** "March 2027" */
+export const formatMonth = (month: MonthKey, width?: Width) =>
+  `${monthName(month, width)} ${yearOf(month)}`;
+
+/** "18 March" */
+export const formatDay = (date: DateKey, width?: Width) =>
+  `${dayNumberOf(date)} ${monthName(date, width)}`;
+
+/** "18 March 2027" */
+export const formatDate = (date: DateKey, width?: Width) =>
+  `${formatDay(date, width)} ${yearOf(date)}`;
+
+/** "Thursday 18 March" */
+export const formatWeekdayAndDay = (date: DateKey, width?: Width) =>
+  `${weekdayName(weekdayOf(date), width)} ${formatDay(date, width)}`;
+
+/** "1 – 31 March 2027", or "5 Jan – 30 Oct 2026" across months. */
+export function formatRange({ start, end }: DateRange): string {
+  if (start === end) return formatDate(start);
+  if (monthOf(start) === monthOf(end)) return `${dayNumberOf(start)} – ${formatDate(end)}`;
+  const from = yearOf(start) === yearOf(end) ? formatDay : formatDate;
+  return `${from(start, 'short')} – ${formatDate(end, 'short')}`;
+}
+
+/** "today", "yesterday", "tomorrow", or "Fri 12 Mar". */
+export function formatRelativeDay(date: DateKey, today: DateKey): string {
+  if (date === today) return 'today';
+  if (date === shiftDate(today, -1)) return 'yesterday';
+  if (date === shiftDate(today, 1)) return 'tomorrow';
+  return formatWeekdayAndDay(date, 'short');
+}
+
+export function formatTime(time: string, uses24Hours: boolean): string {
+  if (uses24Hours) return time;
+  const hours = Number(time.slice(0, 2));
+  return `${hours % 12 || 12}${time.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
+}
+
+export const formatPercent = (value: number | null) => (value === null ? '—' : `${value}%`);
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const plural = (count: number, noun: string, many = `${noun}s`) =>
+  count === 1 ? noun : many;
+
+/** "1 day", "3 days" */
+export const counted = (count: number, noun: string, many?: string) =>
+  `${count} ${plural(count, noun, many)}`;
+
+/** Holds the visible label too, so that voice control finds the button by what it shows. */
+export function spokenStatus(status: Status): string {
+  const { label, words } = STATUS_INFO[status];
+  return label.toLowerCase() === words ? label : `${label}, ${words}`;
+}
+
+export const spokenCounts = (counts: StatusCounts) =>
+  STATUSES.map((status) => `${counts[status]} ${STATUS_INFO[status].words}`).join(', ');
+
+export const spokenDay = (date: DateKey, entry: DayEntry | undefined, isToday: boolean) =>
+  `${formatWeekdayAndDay(date)} ${yearOf(date)}, ` +
+  (entry ? STATUS_INFO[entry.status].words : 'not marked') +
+  (entry?.note ? ', has a note' : '') +
+  (isToday ? ', today' : '');
