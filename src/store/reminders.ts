@@ -1,0 +1,96 @@
+import { monthOf } from '../core/dates';
+import { entryOn } from '../core/log';
+import { keyOfMonth } from '../core/records';
+import { planReminders, REMINDER_TEXT } from '../core/reminderPlan';
+import type { Settings } from '../types/model';
+import type { Notifier, ReminderResponse } from '../types/services';
+import type { EntryActions } from './entryActions';
+import type { Persistence } from './persistence';
+import { createQueue, pause, succeeds } from './queue';
+import { areSettingsKnown, type StateStore } from './state';
+
+interface Parts {
+  state: StateStore;
+  notifier: Notifier;
+  persistence: Persistence;
+  markDays: EntryActions['markDays'];
+  updateSettings(patch: Partial<Settings>): unknown;
+}
+
+/** The one place that applies the reminder plan and answers reminders. */
+export function createReminders({ state, notifier, persistence, markDays, updateSettings }: Parts) {
+  const enqueue = createQueue();
+  /** The plan that the phone is known to hold, as text. */
+  let applied: string | undefined;
+  let waiting = false;
+
+  function refuse() {
+    state.setState({ permissionDenied: true });
+    updateSettings({ reminderEnabled: false });
+  }
+
+  async function applyPlan() {
+    const current = state.getState();
+    if (current.history !== 'loaded' || !areSettingsKnown(current)) return;
+    const plan = planReminders(current.log, current.settings, new Date());
+    const wanted = JSON.stringify(plan);
+    if (wanted !== applied) {
+      applied = wanted;
+      const results = [await succeeds(notifier.cancelAll())];
+      for (const reminder of plan) {
+        results.push(await succeeds(notifier.schedule(reminder, REMINDER_TEXT)));
+      }
+      if (results.includes(false)) applied = undefined;
+    }
+    await succeeds(notifier.dismissDelivered((day) => Boolean(entryOn(current.log, day))));
+  }
+
+  /** Changes that arrive together share one run, which starts after the tap has painted. */
+  function replan() {
+    if (waiting) return;
+    waiting = true;
+    void enqueue(async () => {
+      await pause();
+      waiting = false;
+      await applyPlan();
+    });
+  }
+
+  state.subscribe((now, before) => {
+    if (now.settings !== before.settings) applied = undefined;
+    const inputs = ['log', 'settings', 'today', 'history', 'unreadable', 'damaged'] as const;
+    if (inputs.some((input) => now[input] !== before[input])) replan();
+  });
+
+  return {
+    /** For the start and each return: the zone or the permission may have changed unannounced. */
+    async refresh() {
+      applied = undefined;
+      replan();
+      if (!state.getState().settings.reminderEnabled && !state.getState().permissionDenied) return;
+      const allowed = await notifier.hasPermission().catch(() => undefined);
+      if (allowed) state.setState({ permissionDenied: false });
+      else if (allowed === false && state.getState().settings.reminderEnabled) refuse();
+    },
+
+    async answer({ day, status }: ReminderResponse) {
+      const key = keyOfMonth(monthOf(day));
+      await persistence.load([key]);
+      const { log, unreadable } = state.getState();
+      // A button never overwrites, so a day that cannot be checked is left alone.
+      if (status && !entryOn(log, day) && !unreadable.includes(key)) markDays([day], status);
+      state.setState({ openedReminder: { day } });
+    },
+
+    actions: {
+      async enableReminder() {
+        if (!(await notifier.requestPermission().catch(() => false))) return refuse();
+        state.setState({ permissionDenied: false });
+        updateSettings({ reminderEnabled: true });
+      },
+      sendTestReminder: () => notifier.showNow(state.getState().today, REMINDER_TEXT),
+      openSystemSettings: () => succeeds(notifier.openSystemSettings()),
+      dismissPermissionBanner: () => state.setState({ permissionDenied: false }),
+    },
+  };
+}
