@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../constants/scales';
+import { announce } from '../hooks/useAnnouncement';
+import { themedStyles, useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { CloseButton } from './IconButton';
+import { PillButton } from './PillButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress(): void };
+  onDismiss?(): void;
+}
+
+/** Something went wrong, and what to do about it. */
+export function Banner({ title, detail, action, onDismiss }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  useEffect(() => announce(title), [title]);
+  return (
+    <View role="alert" aria-live="assertive" style={styles.banner}>
+      <Icon name="alert-circle" size={22} color={colors.danger} style={styles.icon} />
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {detail !== undefined && <Text variant="caption">{detail}</Text>}
+        </View>
+        {action && <PillButton filled {...action} />}
+      </View>
+      {onDismiss && <CloseButton label="Dismiss" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ hues }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.button,
+    backgroundColor: hues.danger.tint,
+  },
+  icon: { marginTop: 10 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 11, gap: 2 },
+}));

@@ -1,0 +1,108 @@
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '../core/numbers';
+import { useMotion } from '../hooks/useMotion';
+import { useSettled } from '../hooks/useSettled';
+import { createPan, swipeDirection } from './pan';
+
+interface Props {
+  index: number;
+  lastIndex: number;
+  width: number;
+  swipeEnabled?: boolean;
+  onChange(index: number): void;
+  renderPage(index: number): ReactNode;
+}
+
+/** How far a page slides in when a button, not a finger, brought it. */
+const NUDGE = 40;
+
+const around = (index: number) => [index - 1, index, index + 1];
+
+/**
+ * Pages that follow the finger. The two neighbours are drawn, hidden, while the screen is at rest,
+ * so a change only has to reveal one.
+ */
+export function Pager({
+  index,
+  lastIndex,
+  width,
+  swipeEnabled = true,
+  onChange,
+  renderPage,
+}: Props) {
+  // Each page keeps one place on the track, so a change of page moves nothing by itself.
+  const [origin] = useState(index);
+  const resting = (origin - index) * width;
+  const [offset, slideTo] = useMotion(0);
+  const [swipe, setSwipe] = useState<'none' | 'held' | 'released'>('none');
+  const settled = useSettled(index);
+  const restedAt = useRef(resting);
+
+  useLayoutEffect(() => {
+    const from = restedAt.current;
+    restedAt.current = resting;
+    if (swipe === 'released') {
+      slideTo(resting, () => setSwipe('none'));
+    } else if (swipe === 'none' && from !== resting) {
+      offset.setValue(resting + Math.sign(from - resting) * NUDGE);
+      slideTo(resting);
+    }
+  }, [offset, resting, slideTo, swipe]);
+
+  const pan = useMemo(
+    () =>
+      createPan('swipe', {
+        onMove({ translationX }) {
+          setSwipe('held');
+          offset.setValue(
+            resting +
+              clamp(translationX, index < lastIndex ? -width : -NUDGE, index > 0 ? width : NUDGE),
+          );
+        },
+        onRelease({ translationX, velocityX }, completed) {
+          const step = completed ? swipeDirection(translationX, velocityX, width / 4) : 0;
+          setSwipe('released');
+          onChange(clamp(index - step, 0, lastIndex));
+        },
+      })
+        .enabled(swipeEnabled)
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-16, 16]),
+    [index, lastIndex, offset, onChange, resting, swipeEnabled, width],
+  );
+
+  const drawn = new Set([
+    ...(swipe === 'none' ? [index] : around(index)),
+    ...(settled === undefined ? [] : around(settled)),
+  ]);
+  const pages = [...drawn].filter((page) => page >= 0 && page <= lastIndex).sort((a, b) => a - b);
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={[styles.window, { width }]}>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          {pages.map((page) => (
+            <View
+              key={page}
+              aria-hidden={page !== index}
+              style={[
+                { width, left: (page - origin) * width },
+                page !== index && (swipe === 'none' ? styles.hidden : styles.beside),
+              ]}
+            >
+              {renderPage(page)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden' },
+  hidden: { display: 'none' },
+  beside: { position: 'absolute', top: 0 },
+});

@@ -1,0 +1,128 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { SIZE, SPACE } from '../constants/scales';
+import { useTheme } from '../hooks/useTheme';
+import type { HueName } from '../types/theme';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface RowProps {
+  icon: IconName;
+  hue: HueName;
+  title: string;
+  caption?: string;
+}
+
+/** An icon, a title with its caption, and a control at the end. */
+export function Row({ icon, hue, title, caption, children }: PropsWithChildren<RowProps>) {
+  return (
+    <View style={styles.row}>
+      <IconCircle icon={icon} hue={hue} />
+      <View style={styles.words}>
+        <Text variant="strong" tone={hue === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** For a wide control, which drops under the title where the two do not fit side by side. */
+export function FieldRow({ children, ...row }: PropsWithChildren<RowProps>) {
+  return (
+    <View style={styles.field}>
+      <Row {...row} />
+      {children}
+    </View>
+  );
+}
+
+export function LinkRow({
+  onPress,
+  disabled,
+  testID,
+  ...row
+}: RowProps & { onPress(): void; disabled?: boolean; testID?: string }) {
+  const { colors } = useTheme();
+  return (
+    <Tappable testID={testID} disabled={disabled} onPress={onPress}>
+      <Row {...row}>
+        <Icon name="chevron-forward" size={17} color={colors.muted} />
+      </Row>
+    </Tappable>
+  );
+}
+
+interface ToggleProps {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  testID,
+  ...row
+}: RowProps & ToggleProps & { testID?: string }) {
+  const { colors } = useTheme();
+  return (
+    <Row {...row}>
+      <Switch
+        testID={testID}
+        aria-label={row.title}
+        value={value}
+        onValueChange={onChange}
+        color={colors.thumb}
+        thumbColor={colors.thumb}
+        trackColor={{ true: colors.accent, false: colors.track }}
+        hitSlop={SPACE.md}
+      />
+    </Row>
+  );
+}
+
+export function CheckRow({ label, value, onChange }: ToggleProps & { label: string }) {
+  const { colors } = useTheme();
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Icon
+        name={value ? 'checkbox' : 'square-outline'}
+        size={26}
+        color={value ? colors.accent : colors.muted}
+      />
+      <Text style={styles.words}>{label}</Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.touch,
+    maxWidth: '100%',
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  field: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+});

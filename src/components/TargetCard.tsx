@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/scales';
+import { describeProgress, targetProgress } from '../core/officeTarget';
+import { useAppState, useSetting } from '../hooks/useAppStore';
+import { useTheme } from '../hooks/useTheme';
+import type { DateRange } from '../types/model';
+import { Card } from './Card';
+import { Meter } from './Meter';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** Progress towards the office target in a period. Nothing, while no target is set. */
+export const TargetCard = memo(function TargetCard({
+  testID,
+  ...range
+}: DateRange & { testID: string }) {
+  const navigation = useNavigation();
+  const { WFO } = useTheme().hues;
+  const target = useSetting('officeTarget');
+  const workdays = useSetting('workdays');
+  const today = useAppState((state) => state.today);
+  const log = useAppState((state) => target && state.log);
+  if (!target || !log) return null;
+
+  const progress = targetProgress(log, range, today, workdays, target);
+  const { needed, done, planned } = progress;
+  return (
+    <Tappable
+      testID={testID}
+      accessibilityHint="Changes the office target"
+      onPress={() => navigation.navigate('Target')}
+    >
+      <Card style={styles.card}>
+        <View style={styles.words}>
+          <Text variant="strong" style={styles.shrink}>
+            {describeProgress(progress)}
+          </Text>
+          <Text variant="caption" tone="muted" style={styles.shrink}>
+            {`${done} of ${needed}${planned > 0 ? ` · ${planned} planned` : ''}`}
+          </Text>
+        </View>
+        <Meter
+          parts={[
+            { share: needed > 0 ? done / needed : 1, color: WFO.fill },
+            { share: needed > 0 ? planned / needed : 0, color: WFO.faded },
+          ]}
+        />
+      </Card>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md, gap: SPACE.sm },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  shrink: { flexShrink: 1 },
+});
