@@ -1,0 +1,106 @@
+import { createContext, memo, useContext, useLayoutEffect, useState } from 'react';
+import { Animated, View, type ViewProps } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { RADIUS } from '../../constants/scales';
+import { STATUS_INFO } from '../../constants/statuses';
+import { dayNumberOf, weekdayOf } from '../../core/dates';
+import { entryOn } from '../../core/log';
+import { spokenDay } from '../../core/wording';
+import { useAppState } from '../../hooks/useAppStore';
+import { useMotion } from '../../hooks/useMotion';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import type { DateKey } from '../../types/model';
+
+interface Grid {
+  today: DateKey;
+  workdays: readonly number[];
+  compact: boolean;
+  onPress?(date: DateKey): void;
+}
+
+/** What all cells share. It comes by context because the calendar library passes no props on. */
+export const GridContext = createContext<Grid>({ today: '', workdays: [], compact: false });
+
+function PoppingView({ style, ...rest }: ViewProps) {
+  const [scale, moveTo] = useMotion(0.8);
+  useLayoutEffect(() => moveTo(1), [moveTo]);
+  return <Animated.View style={[style, { transform: [{ scale }] }]} {...rest} />;
+}
+
+/** One day. It subscribes to its own date, so a mark redraws no other cell. */
+export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
+  const styles = useStyles();
+  const { hues, colors } = useTheme();
+  const { today, workdays, compact, onPress } = useContext(GridContext);
+  const entry = useAppState((state) => entryOn(state.log, date));
+  const previewed = useAppState(({ fillPreview }) =>
+    fillPreview?.dates.includes(date) ? fillPreview.status : undefined,
+  );
+  const [firstEntry] = useState(entry);
+
+  const status = previewed ?? entry?.status;
+  const hue = status && hues[status];
+  const future = date > today;
+  const isGap = !future && workdays.includes(weekdayOf(date));
+  const textColor =
+    hue && !future ? hue.onFill : hue || isGap || date === today ? colors.text : colors.muted;
+  const Face = entry && entry !== firstEntry ? PoppingView : View;
+
+  return (
+    <Tappable
+      testID={`day-${date}`}
+      aria-label={spokenDay(date, entry, date === today)}
+      onPress={() => onPress?.(date)}
+      style={[styles.cell, date === today && styles.today]}
+    >
+      <Face
+        key={entry?.status}
+        style={[
+          styles.face,
+          date === today && styles.insideRing,
+          hue ? { backgroundColor: future ? hue.faded : hue.fill } : isGap && styles.gap,
+          previewed && styles.previewed,
+        ]}
+      >
+        <Text
+          variant={hue || isGap ? 'strong' : 'body'}
+          growth="boxed"
+          style={[compact ? styles.smallNumber : styles.number, { color: textColor }]}
+        >
+          {dayNumberOf(date)}
+        </Text>
+        {status && hue ? (
+          <Icon
+            name={STATUS_INFO[status].icon}
+            size={compact ? 10 : 13}
+            color={future ? hue.ink : hue.onFill}
+            style={compact ? styles.smallIcon : styles.icon}
+          />
+        ) : (
+          <View style={compact ? styles.smallIconSpace : styles.iconSpace} />
+        )}
+        {entry?.note !== undefined && (
+          <View testID="note-dot" style={[styles.dot, { backgroundColor: textColor }]} />
+        )}
+      </Face>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  cell: { flex: 1, padding: 2, borderRadius: RADIUS.cell + 2, outlineOffset: -2 },
+  today: { padding: 1.5, borderWidth: 2, borderColor: colors.accent },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.cell },
+  insideRing: { borderRadius: RADIUS.cell - 1.5 },
+  gap: { backgroundColor: colors.well },
+  previewed: { borderWidth: 2, borderColor: colors.text },
+  number: { lineHeight: 18 },
+  smallNumber: { fontSize: 13, lineHeight: 15 },
+  icon: { lineHeight: 15 },
+  smallIcon: { lineHeight: 11 },
+  iconSpace: { height: 15 },
+  smallIconSpace: { height: 11 },
+  dot: { position: 'absolute', top: 5, right: 5, width: 5, height: 5, borderRadius: RADIUS.round },
+}));

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { SIZE, SPACE } from '../../constants/scales';
+import { STATUS_INFO, STATUSES } from '../../constants/statuses';
+import { monthOf } from '../../core/dates';
+import { latestMissedDay } from '../../core/missedDay';
+import { keyOfMonth } from '../../core/records';
+import { capitalize, formatRelativeDay, formatWeekdayAndDay } from '../../core/wording';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import type { DateKey } from '../../types/model';
+
+/** Offers the day of a reminder that was opened late, or else the latest missed workday. */
+export const MissedDayCard = memo(function MissedDayCard({
+  remindedDay,
+}: {
+  remindedDay?: DateKey;
+}) {
+  const { markDays } = useActions();
+  const today = useAppState((state) => state.today);
+  const day = useAppState((state) => {
+    const missed = remindedDay ?? latestMissedDay(state.log, state.today, state.settings.workdays);
+    // In a month that could not be read, a day only looks unmarked.
+    return missed && !state.unreadable.includes(keyOfMonth(monthOf(missed))) ? missed : undefined;
+  });
+  if (!day) return null;
+
+  return (
+    <Card testID="missed-day" style={styles.card}>
+      <View accessible style={styles.words}>
+        <Text variant="strong">{capitalize(formatRelativeDay(day, today))}</Text>
+        <Text variant="caption" tone="muted">
+          is not marked
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        {STATUSES.map((status) => (
+          <Tappable
+            key={status}
+            testID={`missed-${status}`}
+            aria-label={`Mark ${formatWeekdayAndDay(day)} as ${STATUS_INFO[status].words}`}
+            onPress={() => markDays([day], status)}
+            style={styles.button}
+          >
+            <IconCircle icon={STATUS_INFO[status].icon} hue={status} />
+          </Tappable>
+        ))}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: 10,
+    paddingRight: SPACE.sm,
+  },
+  words: { flexGrow: 3 },
+  buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
+  button: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { PillButton } from '../../components/PillButton';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { SIZE, SPACE } from '../../constants/scales';
+import { LAST_MONTH_INDEX, monthIndex, shiftMonth, yearOf } from '../../core/dates';
+import { formatMonth } from '../../core/wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
+import { useTheme } from '../../hooks/useTheme';
+import type { MonthKey } from '../../types/model';
+
+interface Props {
+  month: MonthKey;
+  onChange(month: MonthKey): void;
+  onToday(): void;
+}
+
+/** In a narrower card, "September 2027" fits beside the buttons only in smaller type. */
+const ROOMY = 356;
+
+export function MonthHeader({ month, onChange, onToday }: Props) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { width } = useLayout();
+  const name = formatMonth(month);
+  useAnnouncement(name);
+  return (
+    <View style={styles.row}>
+      <Tappable
+        accessibilityHint="Opens the year"
+        onPress={() => navigation.navigate('Year', { year: yearOf(month) })}
+        style={styles.name}
+      >
+        <Text
+          aria-live="polite"
+          variant={width < ROOMY ? 'cardTitle' : 'heading'}
+          growth="boxed"
+          style={styles.words}
+        >
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={15} color={colors.muted} />
+      </Tappable>
+      <PillButton label="Today" onPress={onToday} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous month"
+        disabled={monthIndex(month) <= 0}
+        onPress={() => onChange(shiftMonth(month, -1))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        disabled={monthIndex(month) >= LAST_MONTH_INDEX}
+        onPress={() => onChange(shiftMonth(month, 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.touch,
+    paddingLeft: SPACE.sm,
+  },
+  words: { flexShrink: 1 },
+});

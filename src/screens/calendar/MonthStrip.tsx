@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { StatusKey } from '../../components/StatusKey';
+import { SPACE } from '../../constants/scales';
+import { STATUSES } from '../../constants/statuses';
+import { countStatuses } from '../../core/entries';
+import { formatMonth, spokenCounts } from '../../core/wording';
+import { useAppState } from '../../hooks/useAppStore';
+import { themedStyles } from '../../hooks/useTheme';
+import type { MonthKey } from '../../types/model';
+
+export function MonthStrip({ month }: { month: MonthKey }) {
+  const styles = useStyles();
+  const counts = countStatuses(Object.values(useAppState((state) => state.log[month]) ?? {}));
+  return (
+    <View
+      testID="month-strip"
+      accessible
+      role="group"
+      aria-label={`${formatMonth(month)}: ${spokenCounts(counts)}`}
+      style={styles.strip}
+    >
+      {STATUSES.map((status) => (
+        <StatusKey key={status} status={status} count={counts[status]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.well,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ModalScreen } from '../../components/Screen';
+import { FIRST_YEAR, LAST_YEAR } from '../../constants/limits';
+import { SPACE } from '../../constants/scales';
+import { monthsOf } from '../../core/dates';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
+import type { StackRoutes } from '../../types/routes';
+import { MiniMonth } from './MiniMonth';
+
+export function YearScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Year'>) {
+  const [year, setYear] = useState(route.params.year);
+  const width = Math.floor((useLayout().width - 2 * SPACE.sm) / 3);
+  useAnnouncement(`${year}`);
+  return (
+    <ModalScreen
+      title={`${year}`}
+      actions={
+        <>
+          <IconButton
+            icon="chevron-back"
+            label="Previous year"
+            disabled={year <= FIRST_YEAR}
+            onPress={() => setYear(year - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label="Next year"
+            disabled={year >= LAST_YEAR}
+            onPress={() => setYear(year + 1)}
+          />
+        </>
+      }
+    >
+      <View style={styles.months}>
+        {monthsOf({ start: `${year}-01-01`, end: `${year}-12-31` }).map((month, index) => (
+          <MiniMonth
+            key={index}
+            month={month}
+            width={width}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar', params: { month } })}
+          />
+        ))}
+      </View>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.sm,
+  },
+});
