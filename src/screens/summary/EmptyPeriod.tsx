@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACE } from '../../constants/scales';
+import { STATUS_INFO } from '../../constants/statuses';
+import { useLayout } from '../../hooks/useLayout';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+
+const PICTURE = [null, 'WFH', null, null, null, 'WFO', 'LEAVE', null, null] as const;
+
+export function EmptyPeriod() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { hues } = useTheme();
+  const { compact } = useLayout();
+  const side = compact ? 36 : 54;
+  return (
+    <Card washed style={[styles.card, !compact && styles.roomy]}>
+      <View aria-hidden style={[styles.picture, { width: 3 * (side + SPACE.sm) }]}>
+        {PICTURE.map((status, index) => (
+          <View
+            key={index}
+            style={[
+              styles.tile,
+              { width: side, height: side },
+              status ? { backgroundColor: hues[status].faded } : styles.blank,
+            ]}
+          >
+            {status && (
+              <Icon name={STATUS_INFO[status].icon} size={side / 2} color={hues[status].ink} />
+            )}
+          </View>
+        ))}
+      </View>
+      <View style={styles.words}>
+        <Text role="heading" variant={compact ? 'cardTitle' : 'heading'} centered>
+          No days marked in this period
+        </Text>
+        <Text tone="muted" centered>
+          Mark a day and its totals show up here.
+        </Text>
+      </View>
+      <Button
+        label="Go to calendar"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { alignItems: 'center' },
+  roomy: { paddingVertical: SPACE.xxl, gap: SPACE.xl },
+  picture: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    transform: [{ rotate: '-6deg' }],
+  },
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.cell },
+  blank: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.line },
+  words: { alignSelf: 'stretch', gap: SPACE.xs },
+}));

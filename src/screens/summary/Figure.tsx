@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/scales';
+import type { HueName } from '../../types/theme';
+
+interface Props {
+  testID: string;
+  icon: IconName;
+  hue: HueName;
+  label: string;
+  spokenLabel?: string;
+  value: number;
+  unit: string;
+  caption?: string;
+}
+
+export const Figure = memo(function Figure({
+  testID,
+  icon,
+  hue,
+  label,
+  spokenLabel = label,
+  value,
+  unit,
+  caption,
+}: Props) {
+  return (
+    <Card
+      dense
+      testID={testID}
+      accessible
+      role="group"
+      aria-label={`${spokenLabel}: ${value} ${unit}${caption ? `. ${caption}` : ''}`}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <IconCircle icon={icon} hue={hue} />
+        <View style={styles.words}>
+          <Text variant="caption" tone="muted" growth="large">
+            {label}
+          </Text>
+          <Text variant="caption" tone="muted" growth="large">
+            <Text variant="heading">{value}</Text> {unit}
+          </Text>
+        </View>
+      </View>
+      {caption !== undefined && (
+        <Text variant="caption" tone="muted" growth="large">
+          {caption}
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '45%', gap: SPACE.xs, paddingRight: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  words: { flexShrink: 1 },
+});
