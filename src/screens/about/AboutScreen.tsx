@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { expo } from '../../../app.json';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { ModalScreen } from '../../components/Screen';
+import { StatusTiles } from '../../components/StatusTiles';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../constants/scales';
+
+export function AboutScreen() {
+  return (
+    <ModalScreen title="About">
+      <Card washed style={styles.hero}>
+        <StatusTiles size={150} />
+        <View>
+          <Text variant="display" centered>
+            {expo.name}
+          </Text>
+          <Text tone="muted" centered>{`Version ${expo.version}`}</Text>
+        </View>
+      </Card>
+      {/* Nothing here is a control, so the card takes focus to let a keyboard scroll. */}
+      <Card title="What is stored where" tabIndex={0}>
+        <Row
+          icon="phone-portrait"
+          hue="accent"
+          title="Days and settings"
+          caption="Only in the app on this phone, outside its cloud backup. A new phone needs an export."
+        />
+        <Row
+          icon="folder"
+          hue="amber"
+          title="Exports and backups"
+          caption="In the app’s own folder, until you share them. An iPhone’s own backup can include that folder."
+        />
+        <Row
+          icon="cloud-offline"
+          hue="sky"
+          title="Nothing else"
+          caption="No account, no tracking and no network connection."
+        />
+      </Card>
+      <Text variant="caption" tone="muted" centered>
+        Set in Inter (SIL Open Font License), with Ionicons (MIT License).
+      </Text>
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingVertical: SPACE.xl, gap: SPACE.xl },
+});

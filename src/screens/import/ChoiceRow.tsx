@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { Icon, type IconName } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../constants/scales';
+import { useTheme } from '../../hooks/useTheme';
+import type { HueName } from '../../types/theme';
+
+interface Look {
+  label: string;
+  icon?: IconName;
+  hue?: HueName;
+}
+
+function Choice({
+  label,
+  icon,
+  hue,
+  spokenLabel,
+  onPress,
+}: Look & { spokenLabel?: string; onPress(): void }) {
+  const { hues, colors } = useTheme();
+  const color = hue ? hues[hue].onFill : colors.text;
+  return (
+    <Chip
+      accessibilityLabel={spokenLabel}
+      icon={icon && (() => <Icon name={icon} size={15} color={color} />)}
+      maxFontSizeMultiplier={TEXT_GROWTH.large}
+      onPress={onPress}
+      style={[styles.chip, { backgroundColor: hue ? hues[hue].fill : colors.well }]}
+      textStyle={[styles.label, { color }]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+interface Props<Value> {
+  title: string;
+  caption?: string;
+  options: readonly (Look & { value: Value | undefined })[];
+  value: Value | undefined;
+  onChange(value: Value | undefined): void;
+}
+
+/** A question and its answer. Tapping the answer lays out the others beneath it. */
+export function ChoiceRow<Value>({ title, caption, options, value, onChange }: Props<Value>) {
+  const [open, setOpen] = useState(false);
+  const chosen: Look = options.find((option) => option.value === value) ?? {
+    label: 'Choose',
+    hue: 'accent',
+  };
+  return (
+    <View role="group" aria-label={title} style={styles.question}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {caption !== undefined && (
+            <Text variant="caption" tone="muted">
+              {caption}
+            </Text>
+          )}
+        </View>
+        <Choice
+          {...chosen}
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          spokenLabel={`${title}: ${chosen.label}`}
+          onPress={() => setOpen(!open)}
+        />
+      </View>
+      {open && (
+        <View style={styles.row}>
+          {options.map((option, index) => (
+            <Choice
+              key={index}
+              {...option}
+              onPress={() => {
+                setOpen(false);
+                onChange(option.value);
+              }}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+  chip: { maxWidth: '100%', borderRadius: RADIUS.round },
+  label: { ...TYPE.strong, marginVertical: SPACE.md },
+});

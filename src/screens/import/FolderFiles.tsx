@@ -1,0 +1,124 @@
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { SIZE, SPACE } from '../../constants/scales';
+import { toDateKey, toTimeKey } from '../../core/dates';
+import { formatDate, formatTime } from '../../core/wording';
+import { useActions, useServices } from '../../hooks/useAppStore';
+import { isBackup } from '../../store/folder';
+import type { FolderFile } from '../../types/services';
+
+interface Props {
+  run(job: () => Promise<unknown>): void;
+  onOpen(file: FolderFile): Promise<void>;
+}
+
+const PAGE_SIZE = 20;
+
+/** The files in the app's folder, each of which can be imported, shared or deleted. */
+export function FolderFiles({ run, onOpen }: Props) {
+  const { listFiles, shareFile } = useActions();
+  const { files, device } = useServices();
+  const [listed, setListed] = useState<FolderFile[] | 'failed'>();
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const [doomed, setDoomed] = useState<string>();
+
+  const refresh = useCallback(
+    () => listFiles().then(setListed, () => setListed('failed')),
+    [listFiles],
+  );
+  useEffect(() => void refresh(), [refresh]);
+
+  if (!listed) return null;
+  if (listed === 'failed')
+    return (
+      <Banner title="Couldn't list your files" action={{ label: 'Retry', onPress: refresh }} />
+    );
+  if (listed.length === 0) {
+    return (
+      <Card washed>
+        <Row
+          icon="folder-open"
+          hue="accent"
+          title="No files here yet"
+          caption="Your exports and automatic backups appear here. To import any other JSON or CSV file, choose it below."
+        />
+      </Card>
+    );
+  }
+
+  function renderFile(file: FolderFile) {
+    const { name, size } = file;
+    const saved = new Date(file.modifiedAt);
+    const when = `${formatDate(toDateKey(saved), 'short')}, ${formatTime(toTimeKey(saved), device.uses24Hours())}`;
+    return (
+      <View key={name} style={styles.file}>
+        <Tappable onPress={() => run(() => onOpen(file))} style={styles.name}>
+          <Text variant="strong" growth="large">
+            {name}
+          </Text>
+          <Text variant="caption" tone="muted" growth="large">
+            {size === null ? when : `${when} · ${Math.ceil(size / 1024)} kB`}
+          </Text>
+        </Tappable>
+        <IconButton
+          icon="share-outline"
+          label={`Share ${name}`}
+          onPress={() => run(() => shareFile(name))}
+        />
+        <IconButton icon="trash-outline" label={`Delete ${name}`} onPress={() => setDoomed(name)} />
+      </View>
+    );
+  }
+
+  const exported = listed.filter(({ name }) => !isBackup(name));
+  const backups = listed.filter(({ name }) => isBackup(name));
+  return (
+    <>
+      {exported.length > 0 && (
+        <Card washed title="Exported files">
+          {exported.slice(0, shown).map(renderFile)}
+          {exported.length > shown && (
+            <Button
+              label="Show older files"
+              look="plain"
+              onPress={() => setShown(shown + PAGE_SIZE)}
+            />
+          )}
+        </Card>
+      )}
+      {backups.length > 0 && (
+        <Card title="Automatic backups">
+          <Text variant="caption" tone="muted">
+            Your days as they were before an import. To go back, open one and choose Replace all.
+          </Text>
+          {backups.map(renderFile)}
+        </Card>
+      )}
+      {doomed !== undefined && (
+        <ConfirmDialog
+          title="Delete this file?"
+          message={`${doomed} is deleted for good. Your calendar does not change.`}
+          confirmLabel="Delete"
+          onCancel={() => setDoomed(undefined)}
+          onConfirm={() => {
+            setDoomed(undefined);
+            run(() => files.remove(doomed).finally(refresh));
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
+  name: { flex: 1, minHeight: SIZE.touch, justifyContent: 'center' },
+});

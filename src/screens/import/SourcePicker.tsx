@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ModalScreen } from '../../components/Screen';
+import { Segmented } from '../../components/Segmented';
+import { TextField } from '../../components/TextField';
+import { byteLength, checkImportSize, textOfFile } from '../../core/transfer/readImport';
+import { useServices } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
+import { useTask } from '../../hooks/useTask';
+import type { ReadableFile } from '../../types/services';
+import { FolderFiles } from './FolderFiles';
+
+export interface Source {
+  name: string;
+  text: string;
+}
+
+interface Props {
+  pasted: string;
+  onPaste(text: string): void;
+  onChoose(source: Source): void;
+}
+
+const TABS = [
+  { value: false, label: 'Files' },
+  { value: true, label: 'Paste text' },
+];
+
+export function SourcePicker({ pasted, onPaste, onChoose }: Props) {
+  const { files } = useServices();
+  const { compact } = useLayout();
+  const { run, failure } = useTask();
+  const [pasting, setPasting] = useState(pasted !== '');
+
+  const open = async (file: ReadableFile) =>
+    onChoose({ name: file.name, text: await textOfFile(file) });
+
+  async function pick() {
+    const file = await files.pick();
+    if (file) await open(file).finally(file.release);
+  }
+
+  async function previewPasted() {
+    checkImportSize(byteLength(pasted));
+    onChoose({ name: 'Pasted text', text: pasted });
+  }
+
+  return (
+    <ModalScreen
+      title="Import"
+      footer={
+        <>
+          {failure && <Banner {...failure} />}
+          {pasting ? (
+            <Button label="Preview" disabled={!pasted.trim()} onPress={() => run(previewPasted)} />
+          ) : (
+            <Button label="Choose file" icon="folder-open" onPress={() => run(pick)} />
+          )}
+        </>
+      }
+    >
+      <Segmented label="Import from" options={TABS} value={pasting} onChange={setPasting} />
+      {pasting ? (
+        <Card dense>
+          <TextField
+            testID="import-text"
+            label="CSV, JSON or spreadsheet cells"
+            placeholder={'date,status,note\n2027-03-18,WFO,Client visit'}
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={pasted}
+            onChangeText={onPaste}
+            style={{ height: compact ? 110 : 220 }}
+          />
+        </Card>
+      ) : (
+        <FolderFiles run={run} onOpen={open} />
+      )}
+    </ModalScreen>
+  );
+}

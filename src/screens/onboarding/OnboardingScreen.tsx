@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Pager } from '../../components/Pager';
+import { RADIUS, SPACE } from '../../constants/scales';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useActions } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
+import { useTask } from '../../hooks/useTask';
+import { themedStyles } from '../../hooks/useTheme';
+import { OnboardingPage, PAGES } from './OnboardingPage';
+
+const LAST_PAGE = PAGES.length - 1;
+
+export function OnboardingScreen() {
+  const styles = useStyles();
+  const { updateSettings, enableReminder } = useActions();
+  const { insets, width } = useLayout();
+  const { run } = useTask();
+  const [page, setPage] = useState(0);
+  const finish = () => updateSettings({ onboardingDone: true });
+  const position = `Page ${page + 1} of ${PAGES.length}`;
+  useAnnouncement(position);
+
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACE.md }]}
+    >
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={styles.middle}
+        showsVerticalScrollIndicator={false}
+      >
+        <Pager
+          index={page}
+          lastIndex={LAST_PAGE}
+          width={width + 2 * SPACE.lg}
+          onChange={setPage}
+          renderPage={(index) => <OnboardingPage index={index} />}
+        />
+        <View accessible role="img" aria-live="polite" aria-label={position} style={styles.dots}>
+          {PAGES.map((_, index) => (
+            <View key={index} style={[styles.dot, index === page && styles.currentDot]} />
+          ))}
+        </View>
+      </ScrollView>
+      <View style={[styles.buttons, { width }]}>
+        {page === LAST_PAGE && (
+          <Button label="Skip" look="tinted" onPress={finish} style={styles.button} />
+        )}
+        <Button
+          label={page === LAST_PAGE ? 'Enable' : 'Next'}
+          onPress={() =>
+            page === LAST_PAGE ? run(() => enableReminder().then(finish)) : setPage(page + 1)
+          }
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACE.md },
+  dots: { flexDirection: 'row', alignSelf: 'center', gap: 6 },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.line },
+  currentDot: { width: 24, backgroundColor: colors.accent },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  button: { flex: 1 },
+}));

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { LinkRow } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACE } from '../../constants/scales';
+import { useAppState } from '../../hooks/useAppStore';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { hasNoEntries } from '../../store/state';
+import { DeleteAllDialog } from './DeleteAllDialog';
+
+export function DataCard() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const empty = useAppState(hasNoEntries);
+  const [deleting, setDeleting] = useState(false);
+
+  return (
+    <Card title="Your data">
+      <View style={styles.notice}>
+        <Icon name="lock-closed" size={18} color={colors.accent} />
+        <Text variant="caption" style={styles.words}>
+          Your data lives only on this phone. Export it before you change phones or remove the app.
+        </Text>
+      </View>
+      <LinkRow
+        testID="open-export"
+        icon="share"
+        hue="accent"
+        title="Export"
+        caption={empty ? 'No days to export yet' : 'A full backup or a spreadsheet'}
+        disabled={empty}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <LinkRow
+        testID="open-import"
+        icon="download"
+        hue="sky"
+        title="Import"
+        caption="From a file or pasted text"
+        onPress={() => navigation.navigate('Import')}
+      />
+      <LinkRow
+        testID="open-delete-all"
+        icon="trash"
+        hue="danger"
+        title="Delete all data"
+        onPress={() => setDeleting(true)}
+      />
+      {deleting && <DeleteAllDialog onClose={() => setDeleting(false)} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ hues }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.button,
+    backgroundColor: hues.accent.tint,
+  },
+  words: { flex: 1 },
+}));

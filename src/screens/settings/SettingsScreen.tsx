@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card';
+import { LinkRow } from '../../components/Row';
+import { TabScreen } from '../../components/Screen';
+import { AppearanceCard } from './AppearanceCard';
+import { DataCard } from './DataCard';
+import { ReminderCard } from './ReminderCard';
+import { WorkWeekCard } from './WorkWeekCard';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  return (
+    <TabScreen title="Settings" icon="settings">
+      <AppearanceCard />
+      <WorkWeekCard />
+      <ReminderCard />
+      <DataCard />
+      <Card>
+        <LinkRow
+          icon="information-circle"
+          hue="neutral"
+          title="About"
+          caption="Version and privacy"
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
+    </TabScreen>
+  );
+}
