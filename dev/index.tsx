@@ -1,0 +1,17 @@
+// The browser preview: the real app, with stand-ins for what a browser lacks.
+import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
+import { createAppStore } from '../src/store/appStore';
+import { Preview } from './preview/Preview';
+import { DateTimeInput } from './standIns/DateTimeInput';
+import { device } from './standIns/device';
+import { files } from './standIns/files';
+import { notifier } from './standIns/notifier';
+import { storage } from './standIns/storage';
+
+// On by default on phones. It takes closed tabs out of the page.
+enableScreens();
+
+const store = createAppStore({ storage, notifier, files, device, DateTimeInput });
+
+registerRootComponent(() => <Preview store={store} />);

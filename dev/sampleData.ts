@@ -1,0 +1,44 @@
+import { shiftDate, weekdayOf, workdaysOf } from '../src/core/dates';
+import { editEntry } from '../src/core/entries';
+import { toLog } from '../src/core/log';
+import { keyOfMonth, SETTINGS_KEY } from '../src/core/records';
+import { DEFAULT_SETTINGS } from '../src/core/settings';
+import type { DateKey, DayEntry, Settings, Status } from '../src/types/model';
+
+const NOTES = ['Client visit', 'Team day', 'Dentist at 3', 'Train strike', 'Quarterly planning'];
+
+function statusFor(date: DateKey, index: number): Status {
+  if (index % 67 >= 62 || index % 23 === 4) return 'LEAVE';
+  if (index % 29 === 7) return 'OTHER';
+  return [2, 3, 4].includes(weekdayOf(date)) && index % 7 !== 3 ? 'WFO' : 'WFH';
+}
+
+/** A made-up hybrid routine: every workday in the given number of days before today. */
+export function sampleEntries(today: DateKey, days: number): DayEntry[] {
+  const range = { start: shiftDate(today, -days), end: shiftDate(today, -1) };
+  return workdaysOf(range, DEFAULT_SETTINGS.workdays).map((date, place, dates) => {
+    // Counted from today, so that a longer history has the same recent months.
+    const index = dates.length - place;
+    const note = index % 6 === 2 ? NOTES[index % NOTES.length] : undefined;
+    return editEntry(
+      undefined,
+      { date, status: statusFor(date, index), note },
+      `${date}T17:00:00.000Z`,
+    );
+  });
+}
+
+/** Storage as it would stand for someone past onboarding with these entries. */
+export function recordsFor(
+  entries: readonly DayEntry[],
+  settings: Partial<Settings> = {},
+): Record<string, string> {
+  const months = Object.entries(toLog(entries)).map(([month, record]) => [
+    keyOfMonth(month),
+    JSON.stringify(record),
+  ]);
+  return {
+    ...Object.fromEntries(months),
+    [SETTINGS_KEY]: JSON.stringify({ ...DEFAULT_SETTINGS, onboardingDone: true, ...settings }),
+  };
+}

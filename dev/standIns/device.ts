@@ -1,0 +1,15 @@
+import type { Device } from '../../src/types/services';
+
+export const device: Device = {
+  // A browser has no haptics and no splash screen.
+  tapFeedback: () => undefined,
+  hideSplash: () => undefined,
+
+  uses24Hours: () =>
+    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+
+  applyTheme(mode, background) {
+    document.documentElement.style.colorScheme = mode === 'system' ? 'light dark' : mode;
+    document.body.style.backgroundColor = background;
+  },
+};

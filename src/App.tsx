@@ -1,0 +1,39 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { Lifecycle } from './components/Lifecycle';
+import { ThemeProvider } from './components/ThemeProvider';
+import { FONT } from './constants/scales';
+import { AppStoreContext } from './hooks/useAppStore';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppStore } from './store/appStore';
+
+const FONTS = {
+  [FONT.regular]: Inter_400Regular,
+  [FONT.semibold]: Inter_600SemiBold,
+  [FONT.bold]: Inter_700Bold,
+  Ionicons,
+};
+
+/** The whole app. Its entry point supplies the store and the safe area. */
+export function App({ store }: { store: AppStore }) {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const ready = useStore(store.state, (state) => state.ready);
+  // The splash stays up until the theme is known, so a dark start never flashes light.
+  if (!ready || !(fontsLoaded || fontError)) return null;
+
+  return (
+    <AppStoreContext value={store}>
+      <GestureHandlerRootView>
+        <ThemeProvider>
+          <RootNavigator />
+        </ThemeProvider>
+      </GestureHandlerRootView>
+      <Lifecycle />
+    </AppStoreContext>
+  );
+}

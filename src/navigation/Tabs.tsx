@@ -1,0 +1,31 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useAppState } from '../hooks/useAppStore';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import type { StackRoutes, TabRoutes } from '../types/routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
+  <TabBar openTab={state.routeNames[state.index]} navigation={navigation} />
+);
+
+export function Tabs({ navigation }: NativeStackScreenProps<StackRoutes, 'Tabs'>) {
+  const openedReminder = useAppState((state) => state.openedReminder);
+
+  useEffect(() => {
+    if (openedReminder) navigation.popTo('Tabs', { screen: 'Calendar' });
+  }, [navigation, openedReminder]);
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Summary" getComponent={() => SummaryScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
