@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SIZE, SPACE } from '../constants/scales';
 import { useTheme } from '../hooks/useTheme';
@@ -73,18 +73,21 @@ export function SwitchRow({
   testID,
   ...row
 }: RowProps & ToggleProps & { testID?: string }) {
-  const { colors } = useTheme();
   return (
     <Row {...row}>
+      {/* The whole row is the touch target; screen readers get the switch alone. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={StyleSheet.absoluteFill}
+      />
       <Switch
         testID={testID}
         aria-label={row.title}
         value={value}
         onValueChange={onChange}
-        color={colors.thumb}
-        thumbColor={colors.thumb}
-        trackColor={{ true: colors.accent, false: colors.track }}
-        hitSlop={SPACE.md}
+        style={styles.switch}
       />
     </Row>
   );
@@ -118,6 +121,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   words: { flexGrow: 1, flexShrink: 1 },
+  // A phone's switch has its own size; a browser's is tiny unless given one.
+  switch: { height: Platform.select({ web: 24 }) },
   field: {
     flexDirection: 'row',
     flexWrap: 'wrap',

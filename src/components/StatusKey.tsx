@@ -17,9 +17,9 @@ export const StatusKey = memo(function StatusKey({
   return (
     <View style={styles.key}>
       <View style={[styles.swatch, { backgroundColor: hues[status].fill }]} />
-      <Text variant="caption" tone="muted" growth="large">
+      <Text variant="caption" tone="muted" growth="boxed">
         {STATUS_INFO[status].label}
-        {count !== undefined && <Text variant="strong" growth="large">{` ${count}`}</Text>}
+        {count !== undefined && <Text variant="strong" growth="boxed">{` ${count}`}</Text>}
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales';
+import { withAlpha } from '../core/color';
 import { describeProgress, targetProgress } from '../core/officeTarget';
 import { useAppState, useSetting } from '../hooks/useAppStore';
 import { useTheme } from '../hooks/useTheme';
@@ -44,7 +45,7 @@ export const TargetCard = memo(function TargetCard({
         <Meter
           parts={[
             { share: needed > 0 ? done / needed : 1, color: WFO.fill },
-            { share: needed > 0 ? planned / needed : 0, color: WFO.faded },
+            { share: needed > 0 ? planned / needed : 0, color: withAlpha(WFO.fill, 0.4) },
           ]}
         />
       </Card>

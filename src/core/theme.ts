@@ -1,4 +1,4 @@
-import { ACCENTS, BLACK, SURFACES, SWATCHES, WHITE } from '../constants/palette';
+import { ACCENTS, BLACK, SURFACES, SWATCHES } from '../constants/palette';
 import type { Settings } from '../types/model';
 import type { Hue, Theme } from '../types/theme';
 import { mix, textOn, withAlpha } from './color';
@@ -31,8 +31,6 @@ export function buildTheme(
       wash: mix(accent, surfaces.card, 0.09),
       scrim: withAlpha(BLACK, dark ? 0.62 : 0.45),
       frost: withAlpha(surfaces.card, 0.8),
-      thumb: WHITE,
-      track: mix(surfaces.muted, surfaces.card, 0.5),
       inverse: surfaces.text,
       onInverse: surfaces.card,
       inverseAccent: dark ? preset.light : preset.dark,
@@ -44,7 +42,7 @@ export function buildTheme(
       OTHER: hue(statusColors.OTHER),
       accent: textHue(accent),
       danger: textHue(surfaces.danger),
-      neutral: textHue(surfaces.muted),
+      neutral: { ...textHue(surfaces.muted), tint: mix(surfaces.line, surfaces.well, 0.3) },
       sky: hue(SWATCHES.Sky),
       amber: hue(SWATCHES.Amber),
       coral: hue(SWATCHES.Coral),

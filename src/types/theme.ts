@@ -30,8 +30,6 @@ export interface Theme {
     wash: string;
     scrim: string;
     frost: string;
-    thumb: string;
-    track: string;
     inverse: string;
     onInverse: string;
     inverseAccent: string;

@@ -40,7 +40,7 @@ const holdsRows = (cell: string, separator: string) =>
 /** The order that the file's own dates prove, unless they prove both. */
 function provenOrder(rows: readonly DatedRow[]): DateOrder | undefined {
   const orders = (['dayFirst', 'monthFirst'] as const).filter((order) =>
-    rows.some(({ spelled }) => spelled.proves === order && isRealDate(spelled[order])),
+    rows.some(({ spelled }) => spelled.proves === order),
   );
   return orders.length === 1 ? orders[0] : undefined;
 }
@@ -76,8 +76,8 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
     const cell = cells[columns.date]?.trim() ?? '';
     const spelled = readDateCell(cell);
     if (row.unclosedQuote) collector.skip(line, () => 'A quote is opened and never closed');
-    else if (!spelled)
-      collector.skip(line, () => (cell ? `${quoted(cell)} is not a date` : 'It has no date'));
+    else if (!cell) collector.skip(line, () => 'It has no date');
+    else if (!spelled || !isRealDate(spelled.dayFirst)) collector.skipBadDate(line, cell);
     else {
       const note = columns.note === undefined ? undefined : cells[columns.note];
       dated.push({ line, text: cell, spelled, word: cells[columns.status]?.trim() ?? '', note });
@@ -90,14 +90,14 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
   for (const [index, { line, text: cell, spelled, word, note }] of dated.entries()) {
     if (index % ROWS_PER_STEP === 0) yield SPLITTING + ((1 - SPLITTING) * index) / dated.length;
     const { dayFirst, monthFirst } = spelled;
-    const ambiguous = dayFirst !== monthFirst && isRealDate(dayFirst);
+    const ambiguous = dayFirst !== monthFirst;
     if (ambiguous && !proven) found.dateQuestion ??= { text: cell, dayFirst, monthFirst };
     if (ambiguous && !order) {
       collector.skip(line, () => `${quoted(cell)} could have the day or the month first`);
       continue;
     }
     const date = spelled[order ?? 'dayFirst'];
-    if (cell !== date && isRealDate(date)) found.dateExample ??= { text: cell, date };
+    if (cell !== date) found.dateExample ??= { text: cell, date };
     collector.add(
       { line, date, note: hasNotes ? unguard(note ?? '') : undefined },
       word,

@@ -44,6 +44,9 @@ export function createRowCollector(format: Reading['format'], { words }: ImportC
     if (skipped.length < SKIPPED_ROWS_LISTED) skipped.push({ line, reason: reason() });
   }
 
+  const skipBadDate = (line: number, text: string) =>
+    skip(line, () => `${quoted(text)} is not a real date`);
+
   function matchWord(word: string): Status | undefined {
     const key = word.toLowerCase().replace(/\s+/g, ' ');
     const known = unknownWords.get(key);
@@ -55,7 +58,7 @@ export function createRowCollector(format: Reading['format'], { words }: ImportC
   /** `word` is the status as the file writes it, and `known` the status if it is one of ours. */
   function add(row: Omit<ImportRow, 'status'>, word: string, known: Status | undefined) {
     const { line, date } = row;
-    if (!isRealDate(date)) return skip(line, () => `${quoted(date)} is not a real date`);
+    if (!isRealDate(date)) return skipBadDate(line, date);
     if (!isSupportedDate(date))
       return skip(line, () => `${date} is outside ${FIRST_YEAR}–${LAST_YEAR}`);
     if (!word) return skip(line, () => 'It has no status');
@@ -88,5 +91,5 @@ export function createRowCollector(format: Reading['format'], { words }: ImportC
     };
   }
 
-  return { add, skip, finish };
+  return { add, skip, skipBadDate, finish };
 }

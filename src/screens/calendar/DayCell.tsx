@@ -53,13 +53,13 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
       testID={`day-${date}`}
       aria-label={spokenDay(date, entry, date === today)}
       onPress={() => onPress?.(date)}
-      style={[styles.cell, date === today && styles.today]}
+      style={[styles.cell, compact && styles.smallCell, date === today && styles.today]}
     >
       <Face
         key={entry?.status}
         style={[
           styles.face,
-          date === today && styles.insideRing,
+          compact && styles.smallFace,
           hue ? { backgroundColor: future ? hue.faded : hue.fill } : isGap && styles.gap,
           previewed && styles.previewed,
         ]}
@@ -90,10 +90,11 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { flex: 1, padding: 2, borderRadius: RADIUS.cell + 2, outlineOffset: -2 },
+  cell: { flex: 1, padding: 2, borderRadius: RADIUS.cell + 3, outlineOffset: -2 },
+  smallCell: { borderRadius: RADIUS.cell },
   today: { padding: 1.5, borderWidth: 2, borderColor: colors.accent },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.cell },
-  insideRing: { borderRadius: RADIUS.cell - 1.5 },
+  smallFace: { borderRadius: RADIUS.cell - 3 },
   gap: { backgroundColor: colors.well },
   previewed: { borderWidth: 2, borderColor: colors.text },
   number: { lineHeight: 18 },

@@ -19,8 +19,8 @@ interface Props {
   onToday(): void;
 }
 
-/** In a narrower card, "September 2027" fits beside the buttons only in smaller type. */
-const ROOMY = 356;
+/** The card widths from which "September 2027" fits beside the buttons, in small and in large type. */
+const FITS = { small: 326, large: 356 };
 
 export function MonthHeader({ month, onChange, onToday }: Props) {
   const navigation = useNavigation();
@@ -31,17 +31,18 @@ export function MonthHeader({ month, onChange, onToday }: Props) {
   return (
     <View style={styles.row}>
       <Tappable
+        aria-label={name}
         accessibilityHint="Opens the year"
         onPress={() => navigation.navigate('Year', { year: yearOf(month) })}
         style={styles.name}
       >
         <Text
           aria-live="polite"
-          variant={width < ROOMY ? 'cardTitle' : 'heading'}
+          variant={width < FITS.large ? 'cardTitle' : 'heading'}
           growth="boxed"
           style={styles.words}
         >
-          {name}
+          {width < FITS.small ? formatMonth(month, 'short') : name}
         </Text>
         <Icon name="chevron-down" size={15} color={colors.muted} />
       </Tappable>

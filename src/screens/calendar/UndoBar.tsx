@@ -79,7 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
   hidden: { display: 'none' },
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
   bar: { margin: 0, borderRadius: RADIUS.button },
-  content: { marginVertical: SPACE.xs },
+  content: { marginVertical: SPACE.xs, justifyContent: 'center' },
   message: { color: colors.onInverse, fontSize: 14, lineHeight: 18 },
   action: { minHeight: SIZE.touch },
 }));

@@ -18,8 +18,9 @@ function Choice({
   icon,
   hue,
   spokenLabel,
+  chevron,
   onPress,
-}: Look & { spokenLabel?: string; onPress(): void }) {
+}: Look & { spokenLabel?: string; chevron?: IconName; onPress(): void }) {
   const { hues, colors } = useTheme();
   const color = hue ? hues[hue].onFill : colors.text;
   return (
@@ -31,7 +32,8 @@ function Choice({
       style={[styles.chip, { backgroundColor: hue ? hues[hue].fill : colors.well }]}
       textStyle={[styles.label, { color }]}
     >
-      {label}
+      {chevron ? `${label} ` : label}
+      {chevron && <Icon name={chevron} size={13} color={color} />}
     </Chip>
   );
 }
@@ -64,7 +66,7 @@ export function ChoiceRow<Value>({ title, caption, options, value, onChange }: P
         </View>
         <Choice
           {...chosen}
-          icon={open ? 'chevron-up' : 'chevron-down'}
+          chevron={open ? 'chevron-up' : 'chevron-down'}
           spokenLabel={`${title}: ${chosen.label}`}
           onPress={() => setOpen(!open)}
         />

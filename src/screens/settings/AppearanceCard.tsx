@@ -86,10 +86,7 @@ export function AppearanceCard() {
         ))}
       </Choices>
       {editing && (
-        <Choices
-          label={`Colour for ${STATUS_INFO[editing].words}. One that is in use swaps.`}
-          swatches
-        >
+        <Choices label={`Colour for ${STATUS_INFO[editing].label} (a taken one swaps)`} swatches>
           {Object.entries(SWATCHES).map(([name, color]) => {
             const holder = holderOf(statusColors, color);
             return (

@@ -58,7 +58,7 @@ export const Figure = memo(function Figure({
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '45%', gap: SPACE.xs, paddingRight: SPACE.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  card: { flexGrow: 1, flexBasis: '45%', gap: SPACE.xs, paddingLeft: 10, paddingRight: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
   words: { flexShrink: 1 },
 });

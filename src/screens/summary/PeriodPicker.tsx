@@ -76,7 +76,7 @@ export function PeriodPicker({ period, range, onChange }: Props) {
           disabled={range.start <= FIRST_DATE}
           onPress={() => show(stepPeriod(period, -1))}
         />
-        <Text aria-live="polite" variant="strong" centered style={styles.words}>
+        <Text aria-live="polite" variant="strong" growth="large" centered style={styles.words}>
           {dates}
         </Text>
         <IconButton

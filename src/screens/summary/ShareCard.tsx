@@ -16,17 +16,17 @@ export function ShareCard({ summary }: { summary: Summary }) {
     <Card washed style={styles.card}>
       <Donut counts={counts} size={clamp(width * 0.35, 100, 150)} />
       <View testID="office-share" accessible style={styles.words}>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" growth="large">
           Office share
         </Text>
         <Text variant="hero" growth="boxed">
           {formatPercent(officeShare)}
         </Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" growth="large">
           {`${counts.WFO} of ${counted(counts.WFO + counts.WFH, 'working day')}`}
         </Text>
         {planned > 0 && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" growth="large">
             {`${soFar}${counted(planned, 'day')} planned`}
           </Text>
         )}
