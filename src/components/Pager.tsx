@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../core/numbers';
 import { useMotion } from '../hooks/useMotion';
@@ -89,7 +89,8 @@ export function Pager({
               aria-hidden={page !== index}
               style={[
                 { width, left: (page - origin) * width },
-                page !== index && (swipe === 'none' ? styles.hidden : styles.beside),
+                page !== index && styles.beside,
+                page !== index && swipe === 'none' && styles.hidden,
               ]}
             >
               {renderPage(page)}
@@ -103,6 +104,7 @@ export function Pager({
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden' },
-  hidden: { display: 'none' },
+  // A phone only clips them, so their views stay ready. A browser's Tab key would reach them.
+  hidden: { display: Platform.select({ web: 'none' }) },
   beside: { position: 'absolute', top: 0 },
 });

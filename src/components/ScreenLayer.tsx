@@ -1,5 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { createContext, useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -14,7 +21,7 @@ export const CoverContext = createContext<(covered: boolean) => void>(() => unde
 export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: boolean }>) {
   const navigation = useNavigation();
   const [underDialog, setUnderDialog] = useState(false);
-  const covered = !useIsFocused() || underDialog;
+  const covered = useDeferredValue(!useIsFocused() || underDialog);
   const content = useRef<View>(null);
   const lastFocused = useRef<{ focus(): void }>(null);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/scales';
 import { withAlpha } from '../core/color';
 import { describeProgress, targetProgress } from '../core/officeTarget';
-import { useAppState, useSetting } from '../hooks/useAppStore';
+import { useAppState, useLaggingState, useSetting } from '../hooks/useAppStore';
 import { useTheme } from '../hooks/useTheme';
 import type { DateRange } from '../types/model';
 import { Card } from './Card';
@@ -22,8 +22,8 @@ export const TargetCard = memo(function TargetCard({
   const target = useSetting('officeTarget');
   const workdays = useSetting('workdays');
   const today = useAppState((state) => state.today);
-  const log = useAppState((state) => target && state.log);
-  if (!target || !log) return null;
+  const log = useLaggingState((state) => state.log);
+  if (!target) return null;
 
   const progress = targetProgress(log, range, today, workdays, target);
   const { needed, done, planned } = progress;

@@ -42,7 +42,12 @@ export function Tile(props: Props) {
       >
         {label}
       </Text>
-      {selected && <Icon name="checkmark-circle" size={15} color={onFill} style={styles.check} />}
+      <Icon
+        name="checkmark-circle"
+        size={15}
+        color={selected ? onFill : 'transparent'}
+        style={styles.check}
+      />
     </Tappable>
   );
 }

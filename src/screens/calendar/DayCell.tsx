@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, memo, useContext, useEffect, useState } from 'react';
 import { Animated, View, type ViewProps } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
@@ -11,7 +11,7 @@ import { spokenDay } from '../../core/wording';
 import { useAppState } from '../../hooks/useAppStore';
 import { useMotion } from '../../hooks/useMotion';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import type { DateKey } from '../../types/model';
+import type { DateKey, Status } from '../../types/model';
 
 interface Grid {
   today: DateKey;
@@ -23,9 +23,15 @@ interface Grid {
 /** What all cells share. It comes by context because the calendar library passes no props on. */
 export const GridContext = createContext<Grid>({ today: '', workdays: [], compact: false });
 
-function PoppingView({ style, ...rest }: ViewProps) {
-  const [scale, moveTo] = useMotion(0.8);
-  useLayoutEffect(() => moveTo(1), [moveTo]);
+/** Pops whenever `popFor` becomes another status. */
+function PoppingView({ popFor, style, ...rest }: ViewProps & { popFor?: Status }) {
+  const [progress, moveTo] = useMotion(0);
+  const [scale] = useState(() =>
+    progress.interpolate({ inputRange: [0, 0.7, 1], outputRange: [1, 0.84, 1] }),
+  );
+  useEffect(() => {
+    if (popFor) moveTo(1, () => progress.setValue(0));
+  }, [moveTo, popFor, progress]);
   return <Animated.View style={[style, { transform: [{ scale }] }]} {...rest} />;
 }
 
@@ -46,7 +52,9 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
   const isGap = !future && workdays.includes(weekdayOf(date));
   const textColor =
     hue && !future ? hue.onFill : hue || isGap || date === today ? colors.text : colors.muted;
-  const Face = entry && entry !== firstEntry ? PoppingView : View;
+  const changed = entry !== firstEntry;
+  // An animated view is slow to mount. Today has one ready; other days get one when they change.
+  const Face = changed || date === today ? PoppingView : View;
 
   return (
     <Tappable
@@ -56,7 +64,7 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
       style={[styles.cell, compact && styles.smallCell, date === today && styles.today]}
     >
       <Face
-        key={entry?.status}
+        {...(changed && { popFor: entry?.status })}
         style={[
           styles.face,
           compact && styles.smallFace,

@@ -4,13 +4,14 @@ import { SPACE } from '../../constants/scales';
 import { STATUSES } from '../../constants/statuses';
 import { countStatuses } from '../../core/entries';
 import { formatMonth, spokenCounts } from '../../core/wording';
-import { useAppState } from '../../hooks/useAppStore';
+import { useLaggingState } from '../../hooks/useAppStore';
 import { themedStyles } from '../../hooks/useTheme';
 import type { MonthKey } from '../../types/model';
 
 export function MonthStrip({ month }: { month: MonthKey }) {
   const styles = useStyles();
-  const counts = countStatuses(Object.values(useAppState((state) => state.log[month]) ?? {}));
+  const log = useLaggingState((state) => state.log);
+  const counts = countStatuses(Object.values(log[month] ?? {}));
   return (
     <View
       testID="month-strip"

@@ -1,0 +1,137 @@
+// Walks through every screen and state. `stop(name)` is called at each.
+import { recordsFor, sampleEntries } from '../dev/sampleData';
+import { entry, MARCH } from '../test/entries';
+
+const HISTORY = [...sampleEntries('2027-03-01', 430), ...MARCH];
+const TARGET = { officeTarget: { unit: 'daysPerWeek', value: 3 } };
+
+const MESSY_CSV = [
+  'Date;State;Note',
+  ...['04', '05', '06', '07', '08', '25'].map((day) => `${day}.01.2027;Remote;`),
+  '12.03.2027;WFO;Moved the dentist',
+  '13.03.2027;Vacation;',
+  '30.02.2027;WFO;',
+].join('\n');
+
+export const TOURS = {
+  async 'a new user'(app, page, stop) {
+    await app.open({ records: {} });
+    await app.text('Where did you work today?').waitFor();
+    await stop('onboarding');
+    await app.press('Next');
+    await stop('onboarding-summary');
+    await app.press('Next');
+    await stop('onboarding-reminder');
+    await app.press('Enable');
+    await app.press("Don't allow");
+    await stop('permission-denied');
+    await app.press('Dismiss');
+    await stop('calendar-empty');
+    await app.tap('tab-summary');
+    await stop('summary-empty');
+    await app.press('Custom');
+    await page.getByLabel('From', { exact: true }).fill('2027-05-01');
+    await stop('summary-invalid-range');
+    await app.tap('tab-settings');
+    await app.tap('open-import');
+    await stop('import-empty');
+    await app.press('Paste text');
+    await page
+      .getByTestId('import-text')
+      .fill('03/04/2026,Home,Head office\n04/05/2026,Office,Depot');
+    await stop('import-paste');
+    await app.press('Preview');
+    await app.press('Status: Choose');
+    await stop('import-unreadable');
+  },
+
+  async 'the calendar and summary'(app, page, stop) {
+    const entries = HISTORY.filter(({ date }) => date !== '2027-03-17' && date !== '2027-03-18');
+    const longNote = entry('2027-03-10', 'OTHER', 'A long day of talks. '.repeat(24).slice(0, 500));
+    await app.open({ entries: [...entries, longNote], settings: TARGET });
+    await app.text('Yesterday').waitFor();
+    await stop('calendar-missed');
+    await app.tap('missed-WFH');
+    await app.tap('today-WFO');
+    await stop('calendar');
+    await app.press('Quick fill');
+    await app.tap('fill-LEAVE');
+    await app.press('Next month');
+    await app.press('Next month');
+    await app.day('2027-05-31').click();
+    await stop('quick-fill-six-rows');
+    await app.press('Undo');
+    await app.press('Done');
+    await app.press('Today');
+    await app.day('2027-03-10').click();
+    await stop('day-long-note');
+    await app.tap('sheet-WFO');
+    await app.press('Close');
+    await stop('discard');
+    await app.press('Discard');
+    await app.press('March 2027');
+    await app.press('Previous year');
+    await stop('year');
+    await app.press('Close');
+    await app.tap('tab-summary');
+    await stop('summary');
+    await app.press('This quarter');
+    await app.text('Week by week').evaluate((title) => title.scrollIntoView());
+    await stop('summary-quarter');
+    await app.press('This year');
+    await app.press('Previous period');
+    await app.text('Month by month').evaluate((title) => title.scrollIntoView());
+    await stop('summary-year');
+    await app.tap('office-target');
+    await stop('target');
+  },
+
+  async 'settings and files'(app, page, stop) {
+    await app.open({ entries: HISTORY, settings: { ...TARGET, reminderEnabled: true } });
+    await app.tap('tab-settings');
+    await stop('settings');
+    await app.press('WFH colour');
+    await stop('settings-colour');
+    await page.getByTestId('open-delete-all').scrollIntoViewIfNeeded();
+    await stop('settings-data');
+    await app.tap('open-delete-all');
+    await stop('delete-all');
+    await app.press('Cancel');
+    await app.press(/^About/);
+    await stop('about');
+    await app.press('Close');
+    await app.tap('open-export');
+    await app.press('CSV');
+    await app.press('Range');
+    await app.press('Export');
+    await app.text('dayperch-2027-03-18.csv').waitFor();
+    await stop('export');
+    await app.press('Close');
+    await app.paste(MESSY_CSV);
+    await app.press('“Remote”: Skip');
+    await app.press('WFH');
+    await stop('import');
+    await app.press('See conflicts and skipped rows');
+    await stop('import-details');
+    await app.press('Close');
+    await app.press('Confirm');
+    await app.text('7 imported, 2 skipped').waitFor();
+    await stop('import-result');
+    await app.press('Done');
+    await app.tap('open-import');
+    await stop('import-files');
+  },
+
+  async 'storage faults'(app, page, stop) {
+    await app.open({ records: { ...recordsFor(MARCH), 'entries:2027-02': '{"2027-02-01":{"da' } });
+    await app.text('Found damaged data in February 2027').waitFor();
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('The disk is full');
+      };
+    });
+    await app.tap('today-WFH');
+    await app.text("Couldn't save, try again").waitFor();
+    await stop('storage-faults');
+  },
+};

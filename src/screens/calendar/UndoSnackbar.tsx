@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { Text } from '../../components/Text';
+import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../constants/scales';
+import { useActions, useLaggingState } from '../../hooks/useAppStore';
+import { themedStyles } from '../../hooks/useTheme';
+
+function Message() {
+  const styles = useStyles();
+  const message = useLaggingState((state) => state.undo?.message);
+  return (
+    <Text growth="boxed" style={styles.message}>
+      {message}
+    </Text>
+  );
+}
+
+/** Paper's snackbar is slow to mount, so it stays "visible" and only its words change. */
+export const UndoSnackbar = memo(function UndoSnackbar() {
+  const styles = useStyles();
+  const { undo } = useActions();
+  return (
+    <Snackbar
+      visible
+      testID="snackbar"
+      // The store ends the Undo, which hides the bar.
+      duration={Infinity}
+      onDismiss={() => undefined}
+      action={{
+        label: 'Undo',
+        onPress: undo,
+        labelStyle: TYPE.strong,
+        contentStyle: styles.action,
+        maxFontSizeMultiplier: TEXT_GROWTH.boxed,
+      }}
+      wrapperStyle={styles.wrapper}
+      contentStyle={styles.content}
+      style={styles.bar}
+    >
+      <Message />
+    </Snackbar>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
+  bar: { margin: 0, borderRadius: RADIUS.button },
+  content: { marginVertical: SPACE.xs, justifyContent: 'center' },
+  message: { color: colors.onInverse, fontSize: 14, lineHeight: 18 },
+  action: { minHeight: SIZE.touch },
+}));
