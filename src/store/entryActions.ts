@@ -11,6 +11,7 @@ import type { Persistence } from './persistence';
 import type { StateStore } from './state';
 
 export function createEntryActions(state: StateStore, persistence: Persistence, device: Device) {
+  let undoTimer: ReturnType<typeof setTimeout> | undefined;
   const entryAt = (date: DateKey) => entryOn(state.getState().log, date);
   const nameOf = (date: DateKey) => formatRelativeDay(date, state.getState().today);
   const markedAs = (subject: string, status: Status) =>
@@ -26,7 +27,8 @@ export function createEntryActions(state: StateStore, persistence: Persistence, 
     const previous = changesFor(Object.keys(changes), entryAt);
     const undo = { message, previous, expiresAt: Date.now() + UNDO_MS };
     commit(changes, undo);
-    setTimeout(() => state.getState().undo === undo && state.setState({ undo: null }), UNDO_MS);
+    clearTimeout(undoTimer);
+    undoTimer = setTimeout(() => state.setState({ undo: null }), UNDO_MS);
     if (state.getState().settings.hapticsEnabled) device.tapFeedback();
   }
 

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../types/services';
 /** Storage with its traps closed: it tells empty from unreadable, and keeps damaged text. */
 export function createRecordStore(storage: KeyValueStorage) {
   let stored = new Set<string>();
+  let listed = false;
   const damagedTexts = new Map<string, string>();
 
   async function put(key: string, text: string | null) {
@@ -20,9 +21,10 @@ export function createRecordStore(storage: KeyValueStorage) {
   }
 
   return {
-    /** Must succeed once before any read or write. */
+    /** Must succeed before any read or write. Only the first listing counts: iOS drops from later ones a key that failed to read. */
     async list() {
-      stored = new Set(await storage.getAllKeys());
+      if (!listed) stored = new Set(await storage.getAllKeys());
+      listed = true;
     },
 
     keys: () => [...stored],

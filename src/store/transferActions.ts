@@ -55,7 +55,7 @@ export function createTransferActions({ state, files, persistence, updateSetting
           .writeBackup(toJson(allEntries(plan.from), now.toISOString(), current.settings), now)
           .catch(refuse(SAVE_FAILED, 'The backup could not be written, so nothing was changed.'))
       : undefined;
-    if (!(await persistence.rewrite({ ...plan, backupName }, onProgress))) {
+    if (!(await persistence.rewrite({ ...plan, backupName, onProgress }))) {
       throw new Refusal(SAVE_FAILED, 'Nothing was imported, and your days are as they were.');
     }
     if (backupName) await succeeds(folder.pruneBackups(backupName));

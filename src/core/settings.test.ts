@@ -1,0 +1,39 @@
+import { assignColor, DEFAULT_SETTINGS, toggleWorkday, validSettings } from './settings';
+
+const { statusColors } = DEFAULT_SETTINGS;
+
+test.each([
+  ['themeMode', 'sepia'],
+  ['accent', '#123456'],
+  ['statusColors', { ...statusColors, WFH: statusColors.WFO.toLowerCase() }],
+  ['statusColors', { ...statusColors, WFH: 'teal' }],
+  ['firstDayOfWeek', 2],
+  ['workdays', []],
+  ['workdays', [1, 1]],
+  ['workdays', [7]],
+  ['reminderTime', '24:00'],
+  ['reminderEnabled', 'yes'],
+  ['officeTarget', { unit: 'percent', value: 101 }],
+])('a bad %s (%j) is dropped and costs no other field', (field, value) => {
+  expect(validSettings({ ...DEFAULT_SETTINGS, [field]: value })).toEqual({
+    ...DEFAULT_SETTINGS,
+    [field]: undefined,
+  });
+});
+
+test('taking a colour that is in use swaps the two', () => {
+  expect(assignColor(statusColors, 'WFH', statusColors.LEAVE)).toEqual({
+    ...statusColors,
+    WFH: statusColors.LEAVE,
+    LEAVE: statusColors.WFH,
+  });
+  expect(assignColor(statusColors, 'WFH', statusColors.WFH)).toEqual(statusColors);
+});
+
+test('the last workday stays', () => {
+  expect([toggleWorkday([3], 3), toggleWorkday([3], 0), toggleWorkday([0, 3], 3)]).toEqual([
+    [3],
+    [0, 3],
+    [0],
+  ]);
+});

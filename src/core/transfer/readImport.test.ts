@@ -1,0 +1,276 @@
+import * as fc from 'fast-check';
+import { entry } from '../../../test/entries';
+import { finish } from '../../../test/runStore';
+import { STATUSES } from '../../constants/statuses';
+import { DEFAULT_SETTINGS } from '../settings';
+import { toCsv, toJson } from './exportFile';
+import { readImport, textOfFile } from './readImport';
+
+const read = (text, choices = {}) => finish(readImport(text, choices));
+const brief = (rows) => rows.map(({ date, status, note }) => [date, status, note ?? '']);
+const datesIn = (text, choices?) => read(text, choices).rows.map(({ date }) => date);
+
+describe('a CSV gives the same rows', () => {
+  test.each([
+    ['when clean', 'date,status,note\n2026-03-02,WFH,"Tea, then calls"\n2026-03-13,WFO,\n'],
+    [
+      'with semicolons, a byte-order mark and CRLF',
+      '\uFEFFdate;status;note\r\n02.03.2026;WFH;Tea, then calls\r\n13.03.2026;WFO;\r\n',
+    ],
+    ['with tabs and CR', 'date\tstatus\tnote\r3/2/26\tWFH\tTea, then calls\r3/13/26\tWFO'],
+    [
+      'in any case, with spaces',
+      ' DATE , Status , NOTES \n 2026-03-02 , wfh , "Tea, then calls" \n2026-03-13, Wfo',
+    ],
+    [
+      'in another order, with extra columns',
+      'Comment,Hours,Status,Day,Date\n"Tea, then calls",8,WFH,Mon,2026/03/02\n,7,WFO,Fri,2026/3/13',
+    ],
+    [
+      'under titles, among blank rows',
+      'sep=,\n[Work] log 2026,,\n,,\n\ndate,status,note\n\n2 Mar 2026,WFH,"Tea, then calls"\n ,,\n"March 13, 2026",WFO,\n\n',
+    ],
+    ['without a header', 'Mon,2026-03-02,WFH,8,"Tea, then calls"\nFri,2026-03-13,WFO,7.5,'],
+    [
+      'under a header in another language',
+      'Datum;Ort;Notiz\n2.3.26;WFH;Tea, then calls\n13.3.26;WFO;',
+    ],
+    [
+      'with a typed note that is not quoted',
+      'date,status,note\n2026-03-02,WFH,Tea, then calls\n2026-03-13,WFO',
+    ],
+    ['typed without a header or quotes', '2026-03-02,WFH,Tea, then calls\n2026-03-13,WFO'],
+    [
+      'with times, and the header repeated',
+      'date,status,note\n2026-03-02 00:00:00,WFH,"Tea, then calls"\nDate,Status,Note\n13-Mar-26,WFO,',
+    ],
+  ])('%s', (_, text) => {
+    const reading = read(text);
+    expect(brief(reading.rows)).toEqual([
+      ['2026-03-02', 'WFH', 'Tea, then calls'],
+      ['2026-03-13', 'WFO', ''],
+    ]);
+    expect([reading.skippedCount, reading.columnQuestion, reading.dateQuestion]).toEqual([
+      0,
+      undefined,
+      undefined,
+    ]);
+  });
+});
+
+describe('dates', () => {
+  test('the preview can say how they were read', () => {
+    expect(read('\uFEFFdate;status;note\r\n13.03.2026;WFO;\r\n')).toMatchObject({
+      rows: [{ date: '2026-03-13' }],
+      dateExample: { text: '13.03.2026', date: '2026-03-13' },
+    });
+  });
+
+  test('03/04/2026 alone asks, and is skipped until the user answers', () => {
+    expect(read('03/04/2026,WFO')).toMatchObject({
+      rows: [],
+      skippedCount: 1,
+      dateQuestion: { dayFirst: '2026-04-03', monthFirst: '2026-03-04' },
+    });
+    expect(datesIn('03/04/2026,WFO', { dateOrder: 'monthFirst' })).toEqual(['2026-03-04']);
+  });
+
+  test('a file that uses both orders settles nothing', () => {
+    expect(datesIn('13/01/2026,WFO\n01/14/2026,WFO\n03/04/2026,WFO\n05/05/2026,WFO')).toEqual([
+      '2026-01-13',
+      '2026-01-14',
+      '2026-05-05',
+    ]);
+  });
+
+  test('a date that does not exist settles nothing', () => {
+    expect(datesIn('31/02/2026,WFO\n03/04/2026,WFO')).toEqual([]);
+  });
+
+  test('JSON dates stay strict', () => {
+    expect(read('[{"date":"31/01/2026","status":"WFO"}]').problem).toMatch('YYYY-MM-DD');
+  });
+});
+
+test('each skipped row has its line and reason, and the last of two rows wins', () => {
+  const text = [
+    'Exported,2026-04-01',
+    'date,status,note',
+    '2026-03-02,WFH,"two\nlines"',
+    '2026-02-30,WFO',
+    'soon,WFO',
+    '1969-12-31,WFO',
+    '2026-03-03,remote',
+    '2026-03-04',
+    '2026-03-02,LEAVE',
+  ].join('\n');
+  const { rows, skipped } = read(text);
+  expect(brief(rows)).toEqual([['2026-03-02', 'LEAVE', '']]);
+  expect(skipped.map(({ line, reason }) => `${line}: ${reason}`)).toEqual([
+    '1: “Exported” is not a real date',
+    '3: Line 10 has the same date',
+    '5: “2026-02-30” is not a real date',
+    '6: “soon” is not a real date',
+    '7: 1969-12-31 is outside 1970–2099',
+    '8: “remote” is not a status',
+    '9: It has no status',
+  ]);
+});
+
+test('unknown words import once the user has matched them', () => {
+  const text = 'Date,State\n2026-03-02,Home\n2026-03-03,Office';
+  expect(read(text)).toMatchObject({
+    rows: [],
+    problem: expect.stringContaining('“Home” is not a status'),
+    unknownWords: [{ word: 'Home', rows: 1 }, { word: 'Office' }],
+  });
+  const words = new Map([
+    ['home', 'WFH'],
+    ['office', 'WFO'],
+  ]);
+  expect(read(text, { words }).rows.map(({ status }) => status)).toEqual(['WFH', 'WFO']);
+});
+
+describe('the user is asked about columns', () => {
+  test('when two could be the status', () => {
+    const text = '2026-03-02,Rain,Home';
+    expect(read(text).columnQuestion.names).toEqual(['2026-03-02', 'Rain', 'Home']);
+    const choices = { columns: { date: 0, status: 2, note: 1 }, words: new Map([['home', 'WFH']]) };
+    expect(brief(read(text, choices).rows)).toEqual([['2026-03-02', 'WFH', 'Rain']]);
+  });
+
+  test('before a column of another name becomes the notes', () => {
+    const { rows, columnQuestion } = read('date,status,team\n2026-03-02,WFO,Sales');
+    expect([rows[0].note, columnQuestion.names[2]]).toEqual([undefined, 'team']);
+  });
+});
+
+describe('a stray quote swallows no row silently', () => {
+  test.each(['', '""', '"ok"'])('when later notes are %j', (note) => {
+    const reading = read(
+      `date,status,note\n2026-03-02,WFH,"oops\n2026-03-03,WFO,${note}\n2026-03-04,WFO,${note}`,
+    );
+    expect(reading.rows).toHaveLength(2);
+    expect(reading.skipped).toEqual([{ line: 2, reason: 'A quote is opened and never closed' }]);
+  });
+
+  test('when a second one happens to close it', () => {
+    expect(
+      read('date,status,note\n2026-03-02,WFH,"oops\n2026-03-03,WFO,screen 27"').suspectQuoteLine,
+    ).toBe(2);
+  });
+
+  test('when it is part of a typed note', () => {
+    expect(read('2026-03-02,WFH,"Big" day').rows[0].note).toBe('"Big" day');
+  });
+});
+
+test.each([
+  [' \n', 'It is empty'],
+  ['Dear diary', 'No dates were found'],
+  ['date,status,note\n', 'It has no entries'],
+  ['{"entries":[{"da', 'not valid JSON'],
+  ['{"app":"another","entries":[]}', 'not a Dayperch export'],
+  ['{"schemaVersion":{"toString":1},"entries":[]}', 'not a Dayperch export'],
+  ['{"schemaVersion":2,"entries":[{"date":"2026-03-02","status":"WFO"}]}', 'newer version'],
+])('%j cannot be read: %s', (text, cause) => {
+  expect(read(text)).toMatchObject({ rows: [], problem: expect.stringContaining(cause) });
+});
+
+test('a long note is shortened and counted', () => {
+  const { rows, notesShortened } = read(`2026-03-02,WFO,${'a'.repeat(499)}😀`);
+  expect([rows[0].note.length, notesShortened]).toEqual([499, 1]);
+});
+
+test('a backup offers its valid settings, never the reminder switch or onboarding', () => {
+  const { settings } = read(
+    toJson([], '', { ...DEFAULT_SETTINGS, themeMode: 'dark', workdays: [], reminderEnabled: true }),
+  );
+  expect(settings.themeMode).toBe('dark');
+  expect(
+    ['workdays', 'reminderEnabled', 'onboardingDone'].filter((field) => field in settings),
+  ).toEqual([]);
+});
+
+describe('a file is refused', () => {
+  test('over 5 MB, before it is read', async () => {
+    const bytes = jest.fn();
+    await expect(textOfFile({ size: 5 * 2 ** 20 + 1, bytes })).rejects.toMatchObject({
+      detail: 'It is larger than 5 MB.',
+    });
+    expect(bytes).not.toHaveBeenCalled();
+  });
+
+  test('when it is not UTF-8', async () => {
+    const file = { size: null, bytes: async () => Buffer.from('2026-03-02,WFO,Café', 'latin1') };
+    await expect(textOfFile(file)).rejects.toMatchObject({
+      message: "This file can't be read",
+      detail: expect.stringContaining('CSV UTF-8'),
+    });
+  });
+});
+
+test('an export guards formulas, and can leave notes out', () => {
+  const entries = [entry('2026-03-02', 'WFO', '=1+1'), entry('2026-03-03', 'WFH', 'say "hi"')];
+  expect(toCsv(entries, true)).toBe(
+    '\uFEFFdate,status,note\r\n2026-03-02,WFO,"\'=1+1"\r\n2026-03-03,WFH,"say ""hi"""\r\n',
+  );
+  expect(toCsv(entries, false)).toBe('\uFEFFdate,status\r\n2026-03-02,WFO\r\n2026-03-03,WFH\r\n');
+});
+
+describe('properties', () => {
+  const piece = fc.oneof(
+    fc.constantFrom(
+      ',',
+      ';',
+      '\t',
+      '|',
+      '"',
+      '""',
+      '\n',
+      '\r\n',
+      ' ',
+      "'",
+      '=1+1',
+      '-',
+      '@',
+      '😀',
+      'WFO',
+      '2026-03-02',
+      '3/4/26',
+      'date',
+      'status',
+      '{"',
+      '[{',
+      ';2026-01-01;WFO\n',
+    ),
+    fc.string({ unit: 'grapheme', maxLength: 3 }),
+  );
+  const text = fc.array(piece, { maxLength: 20 }).map((pieces) => pieces.join(''));
+  const date = fc.nat(47_000).map((day) => new Date(day * 86_400_000).toISOString().slice(0, 10));
+  const logs = fc
+    .uniqueArray(fc.tuple(date, fc.constantFrom(...STATUSES), text), {
+      minLength: 1,
+      selector: ([day]) => day,
+    })
+    .map((rows) => rows.map((row) => entry(...row)));
+  const options = { seed: 1, numRuns: 1000 };
+
+  test('any log survives both round trips', () => {
+    const property = fc.property(logs, (entries) => {
+      expect(brief(read(toCsv(entries, true)).rows)).toEqual(brief(entries));
+      expect(read(toJson(entries, '')).rows).toMatchObject(entries);
+    });
+    fc.assert(property, options);
+  });
+
+  test('arbitrary or mutated text gives rows or a cause, and never throws', () => {
+    const property = fc.property(logs, text, fc.nat(300), fc.nat(9), (entries, noise, at, cut) => {
+      for (const file of ['', toCsv(entries, true), toJson(entries, '')]) {
+        const { rows, problem } = read(file.slice(0, at) + noise + file.slice(at + cut));
+        expect(rows.length > 0).toBe(problem === undefined);
+      }
+    });
+    fc.assert(property, options);
+  });
+});

@@ -1,0 +1,54 @@
+// What a released version stored or exported must open, whole, for ever. Never edit these fixtures.
+import { readFileSync } from 'node:fs';
+import { createPhone } from './fakePhone';
+import { phoneWith, runStore } from './runStore';
+
+const fixture = (name) => readFileSync(`${__dirname}/fixtures/v1/${name}`, 'utf8');
+
+const DAYS = [
+  { date: '2024-02-29', status: 'OTHER', note: '=1+1' },
+  { date: '2026-12-30', status: 'WFH' },
+  { date: '2026-12-31', status: 'LEAVE', note: 'Café, "Zum See";\nthen home 🎉' },
+  { date: '2027-01-04', status: 'WFO', note: "'Twas quiet" },
+];
+const ENTRIES = DAYS.map((day) => ({
+  ...day,
+  createdAt: '2027-01-05T08:00:00.000Z',
+  updatedAt: '2027-01-06T09:30:00.000Z',
+}));
+const SETTINGS = {
+  themeMode: 'dark',
+  accent: '#0B7561',
+  statusColors: { WFH: '#7C3AED', WFO: '#2563EB', LEAVE: '#F5A524', OTHER: '#9D2A72' },
+  firstDayOfWeek: 0,
+  workdays: [0, 1, 2, 3, 4],
+  reminderTime: '17:30',
+  reminderWeekdaysOnly: false,
+  hapticsEnabled: false,
+  officeTarget: { unit: 'percent', value: 55 },
+  onboardingDone: true,
+};
+
+describe('format version 1', () => {
+  test('stored records', async () => {
+    const app = await runStore(createPhone(JSON.parse(fixture('storage.json'))));
+    expect(app.entries()).toEqual(ENTRIES);
+    expect(app.state()).toMatchObject({
+      damaged: [],
+      settings: { ...SETTINGS, reminderEnabled: true },
+    });
+  });
+
+  test('a JSON export', async () => {
+    const app = await runStore(phoneWith());
+    await app.importText(fixture('export.json'), 'merge', true);
+    expect(app.entries()).toEqual(ENTRIES);
+    expect(app.state().settings).toMatchObject(SETTINGS);
+  });
+
+  test('a CSV export', async () => {
+    const app = await runStore(phoneWith());
+    await app.importText(fixture('export.csv'));
+    expect(app.entries().map(({ date, status, note }) => ({ date, status, note }))).toEqual(DAYS);
+  });
+});
