@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/scales';
-import { announce } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles, useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { CloseButton } from './IconButton';
@@ -19,9 +18,9 @@ interface Props {
 export function Banner({ title, detail, action, onDismiss }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  useEffect(() => announce(title), [title]);
+  useAnnouncement(title, { atOnce: true });
   return (
-    <View role="alert" aria-live="assertive" style={styles.banner}>
+    <View role="alert" style={styles.banner}>
       <Icon name="alert-circle" size={22} color={colors.danger} style={styles.icon} />
       <View style={styles.body}>
         <View style={styles.words}>

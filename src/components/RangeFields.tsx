@@ -40,7 +40,7 @@ export function RangeFields({ range, error, onChange }: Props) {
         ))}
       </View>
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+        <Text role="alert" variant="label" tone="danger">
           {error}
         </Text>
       )}

@@ -21,7 +21,9 @@ export const CoverContext = createContext<(covered: boolean) => void>(() => unde
 export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: boolean }>) {
   const navigation = useNavigation();
   const [underDialog, setUnderDialog] = useState(false);
-  const covered = useDeferredValue(!useIsFocused() || underDialog);
+  const covered = !useIsFocused() || underDialog;
+  // Shutting a screen off restyles all of it, so that waits until what covers it has painted.
+  const shut = useDeferredValue(covered) && covered;
   const content = useRef<View>(null);
   const lastFocused = useRef<{ focus(): void }>(null);
 
@@ -36,8 +38,8 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
           <View
             ref={content}
             tabIndex={-1}
-            inert={covered}
-            aria-hidden={covered}
+            inert={shut}
+            aria-hidden={shut}
             onFocus={({ target }) => (lastFocused.current = target)}
             onKeyDownCapture={({ nativeEvent }) =>
               modal && nativeEvent.key === 'Escape' && navigation.goBack()

@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
   footer: ReactNode;
 }
 
-const RISE = 96;
+const RISE = 36;
 const DISMISS_DISTANCE = 90;
 
 /** The body of a transparent modal. Close, the backdrop and a swipe all ask the navigator to go back. */

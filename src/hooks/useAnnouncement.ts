@@ -1,16 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Does on iOS what `aria-live` does everywhere else, so use the two together. */
-export function announce(text: string) {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-}
-
-/** Announces a text each time it changes. */
-export function useAnnouncement(text: string | undefined) {
-  const spoken = useRef(text);
+/**
+ * Has a phone's screen reader speak a text each time it changes, and with `atOnce` also when it
+ * first shows. A browser needs `aria-live` on the Text, or a status or alert role, for the same.
+ */
+export function useAnnouncement(text: string | undefined, { atOnce = false } = {}) {
+  const spoken = useRef(atOnce ? undefined : text);
   useEffect(() => {
-    if (text && text !== spoken.current) announce(text);
+    if (text && text !== spoken.current) AccessibilityInfo.announceForAccessibility(text);
     spoken.current = text;
   }, [text]);
 }

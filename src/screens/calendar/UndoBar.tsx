@@ -26,7 +26,7 @@ export const UndoBar = memo(function UndoBar({ cardsTop, buttonsBottom }: Props)
   const fitsBelow = height - tabBarHeight - buttonsBottom >= ROOM_NEEDED;
   const place = fitsBelow ? { bottom: tabBarHeight + SPACE.sm } : { top: cardsTop };
   return (
-    <View aria-live="polite" style={[styles.place, place, { width }]}>
+    <View role="log" style={[styles.place, place, { width }]}>
       <View style={!message && styles.hidden}>
         {(prepared || message !== undefined) && <UndoSnackbar />}
       </View>

@@ -11,6 +11,7 @@ import { monthOf } from '../../core/dates';
 import { countEntries, entriesWithin } from '../../core/log';
 import { monthsFrom, rangeError } from '../../core/periods';
 import { counted } from '../../core/wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import type { ExportOptions } from '../../types/transfer';
@@ -42,6 +43,8 @@ export function ExportScreen() {
     () => (range ? entriesWithin(log, range).length : countEntries(log)),
     [log, range],
   );
+
+  useAnnouncement(savedName && `Saved as ${savedName}`);
 
   async function exportAndShare() {
     setSavedName(undefined);
@@ -106,7 +109,7 @@ export function ExportScreen() {
         )}
       </Card>
       {savedName !== undefined && (
-        <Card role="status" aria-live="polite">
+        <Card role="status">
           <Row
             icon="checkmark-circle"
             hue="accent"

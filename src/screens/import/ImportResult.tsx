@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { ModalScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/scales';
-import { announce } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface Outcome {
@@ -20,10 +19,10 @@ export function ImportResult({ imported, skipped, backedUp }: Outcome) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const result = `${imported} imported, ${skipped} skipped`;
-  useEffect(() => announce(result), [result]);
+  useAnnouncement(result, { atOnce: true });
   return (
     <ModalScreen title="Import" footer={<Button label="Done" onPress={navigation.goBack} />}>
-      <Card washed role="status" aria-live="polite" style={styles.card}>
+      <Card washed role="status" style={styles.card}>
         <Icon name="checkmark-circle" size={72} color={colors.accent} />
         <Text variant="heading" centered>
           {result}

@@ -38,7 +38,7 @@ export function OnboardingScreen() {
           onChange={setPage}
           renderPage={(index) => <OnboardingPage index={index} />}
         />
-        <View accessible role="img" aria-live="polite" aria-label={position} style={styles.dots}>
+        <View accessible role="img" aria-label={position} style={styles.dots}>
           {PAGES.map((_, index) => (
             <View key={index} style={[styles.dot, index === page && styles.currentDot]} />
           ))}
