@@ -13,6 +13,8 @@ module.exports = defineConfig({
     launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A test would otherwise tap things while they slide.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,

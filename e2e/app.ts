@@ -25,6 +25,10 @@ function drive(page, url) {
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
     press: (name) => button(name).click(),
     tap: (testId) => page.getByTestId(testId).click(),
+    markedDays: () =>
+      page
+        .getByRole('button', { name: /^\w+ \d+ \w+ \d+, (?!not marked)/ })
+        .evaluateAll((cells) => cells.map((cell) => cell.ariaLabel)),
     face: (date) => day(date).locator('> div'),
 
     /** Starts the app on Thursday 18 March 2027, past onboarding unless `records` says otherwise. */
@@ -62,6 +66,8 @@ function drive(page, url) {
         ]);
       }
       await midway?.();
+      // Chromium takes a finger that lifts while moving for a fling, and swallows the next tap.
+      await page.waitForTimeout(150);
       await touch('touchEnd', []);
     },
 

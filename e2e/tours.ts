@@ -54,13 +54,15 @@ export const TOURS = {
     await app.tap('missed-WFH');
     await app.tap('today-WFO');
     await stop('calendar');
+    await page.clock.fastForward(5000);
     await app.press('Quick fill');
     await app.tap('fill-LEAVE');
     await app.press('Next month');
     await app.press('Next month');
     await app.day('2027-05-31').click();
     await stop('quick-fill-six-rows');
-    await app.press('Undo');
+    await app.day('2027-05-31').click();
+    await page.clock.fastForward(5000);
     await app.press('Done');
     await app.press('Today');
     await app.day('2027-03-10').click();

@@ -1,0 +1,181 @@
+import { days, MARCH } from '../test/entries';
+import { expect, test } from './app';
+
+const storedMarch = (page) => page.evaluate(() => JSON.parse(localStorage['entries:2027-03']));
+
+test.describe('Quick fill', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open({ entries: MARCH });
+    await app.button('Quick fill').tap();
+  });
+
+  test('two weeks of leave take three gestures, and one Undo restores what was there', async ({
+    app,
+    page,
+  }) => {
+    const before = await storedMarch(page);
+    await page.getByTestId('fill-LEAVE').tap();
+    await app.drag(app.day('2027-03-08'), app.day('2027-03-19'), async () => {
+      await expect(app.face('2027-03-16')).toHaveCSS('background-color', 'rgb(245, 165, 36)');
+      expect(await storedMarch(page)).toEqual(before);
+    });
+    await expect(app.text('9 days marked as leave')).toBeVisible();
+    const after = await storedMarch(page);
+    await app.button('Undo').tap();
+    expect(after['2027-03-10']).toMatchObject({ status: 'LEAVE', note: 'Conference' });
+    expect(after['2027-03-13']).toBeUndefined();
+    await expect.poll(() => storedMarch(page)).toEqual(before);
+  });
+
+  test('a mouse drag fills backwards, changes no month, and does not clear its first day', async ({
+    app,
+    page,
+  }) => {
+    await app.tap('fill-OTHER');
+    await app.day('2027-03-05').dragTo(app.day('2027-03-01'), { steps: 8 });
+    await expect(page.getByTestId('month-strip')).toContainText('Other 6');
+    await app.press('Done');
+    await app.drag(app.day('2027-03-20'), { x: -220 });
+    await expect(app.button('April 2027')).toBeVisible();
+  });
+
+  test('taps set, clear and ask; a weekday fills its gaps; leaving the tab ends it', async ({
+    app,
+    page,
+  }) => {
+    await app.day('2027-03-20').tap();
+    await expect(app.day('2027-03-20')).toHaveAccessibleName(/work from office/);
+    await app.day('2027-03-20').tap();
+    await expect(app.day('2027-03-20')).toHaveAccessibleName(/not marked/);
+    await app.day('2027-03-03').tap();
+    await expect(page.getByRole('alertdialog')).toContainText('has a note');
+    await app.press('Delete');
+    await app.press('Fill every unmarked Friday');
+    await expect(app.text('Tomorrow marked as work from office')).toBeVisible();
+    await app.tap('tab-summary');
+    await app.tap('tab-calendar');
+    await expect(page.getByTestId('today-WFO')).toBeVisible();
+    await expect(app.day('2027-03-03')).toHaveAccessibleName(/not marked/);
+  });
+});
+
+test('the month follows the finger, and the strip counts only that month', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.open({ entries: MARCH });
+  const { x } = await app.day('2027-03-15').boundingBox();
+  await app.drag(app.day('2027-03-15'), { x: 200 }, async () => {
+    await expect
+      .poll(async () => (await app.day('2027-03-15').boundingBox()).x)
+      .toBeGreaterThan(x + 120);
+    await expect(app.day('2027-02-14')).toBeInViewport();
+  });
+  await expect(app.button('February 2027')).toBeVisible();
+  await expect(page.getByTestId('month-strip')).toContainText('WFO 0');
+  await expect(app.text('Thursday 18 March')).toBeVisible();
+  await app.press('Today');
+  await expect.poll(async () => (await app.day('2027-03-15').boundingBox()).x).toBe(x);
+});
+
+test('every way out of the Day sheet asks first, and none saves', async ({ app, page }) => {
+  await app.open();
+  await app.day('2027-03-01').tap();
+  await page.getByTestId('note-input').fill('No status yet');
+  await expect(app.button('Save')).toBeDisabled();
+  const exits = [
+    () => app.press('Close'),
+    () => page.getByTestId('sheet-backdrop').tap({ position: { x: 100, y: 50 } }),
+    () => app.drag(page.getByTestId('sheet-handle'), { y: 200 }),
+  ];
+  for (const exit of exits) {
+    await exit();
+    await app.press('Keep editing');
+    await expect(page.getByTestId('note-input')).toHaveValue('No status yet');
+  }
+  await page.getByTestId('note-input').click();
+  await page.keyboard.press('Escape');
+  await app.press('Discard');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await app.markedDays()).toEqual([]);
+});
+
+test('missed days are offered one after another', async ({ app, page }) => {
+  await app.open({ entries: days('2027-03', { WFO: [12, 16] }) });
+  const card = page.getByTestId('missed-day');
+  await expect(card).toContainText('Yesterday');
+  await app.tap('missed-WFH');
+  await expect(card).toContainText('Mon 15 Mar');
+  await app.tap('missed-LEAVE');
+  await expect(card).toBeHidden();
+  await expect(app.day('2027-03-15')).toHaveAccessibleName(/leave/);
+});
+
+test('the year view counts office days and goes to a month, again and again', async ({ app }) => {
+  await app.open({ entries: days('2026-05', { WFO: [4, 5], WFH: [6] }) });
+  for (let visit = 0; visit < 2; visit++) {
+    await app.press('March 2027');
+    await app.press('Previous year');
+    await app.press('May 2026, 2 office days');
+    await expect(app.day('2026-05-04')).toBeInViewport();
+    await app.press('Today');
+    await app.tap('tab-summary');
+    await app.tap('tab-calendar');
+  }
+});
+
+test('a day can be edited by keyboard alone, and focus comes back to it', async ({ app, page }) => {
+  await app.open();
+  await app.button('Next month').focus();
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await expect(page.locator(':focus').getByRole('dialog')).toBeVisible();
+  for (const key of 'Tab Tab Space Tab Tab Tab Tab H i Tab Enter'.split(' '))
+    await page.keyboard.press(key);
+  await expect(app.button('Tuesday 2 March 2027, work from home, has a note')).toBeFocused();
+});
+
+test('an office target set in Summary shows on the calendar too', async ({ app, page }) => {
+  await app.open({ entries: MARCH });
+  await app.tap('tab-summary');
+  await expect(page.getByTestId('office-share')).toContainText('58% so far · 4 days planned');
+  await app.tap('office-target');
+  await app.press('Save');
+  await expect(page.getByTestId('office-target')).toHaveText(
+    '5 more office days7 of 12 · 2 planned',
+  );
+  await app.tap('tab-calendar');
+  await app.tap('today-WFH');
+  await expect(page.getByTestId('month-target')).toContainText('6 more office days');
+  await app.tap('tab-summary');
+  await expect(page.getByTestId('summary-WFO')).toContainText('8 (44%)');
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [360, 640],
+  [390, 844],
+]) {
+  test(`at ${width}×${height} the buttons stay put, in view and clear of the snackbar`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.open({ entries: MARCH });
+    const box = (testId) => page.getByTestId(testId).boundingBox();
+    const overlap = (a, b) => a.y < b.y + b.height && b.y < a.y + a.height;
+    const buttons = await box('today-WFH');
+    const tab = await box('tab-calendar');
+    expect(buttons.y + buttons.height).toBeLessThan(tab.y);
+    // February has four rows and May six.
+    for (const arrow of ['Previous', 'Next', 'Next', 'Next']) {
+      await app.press(`${arrow} month`);
+      expect(await box('today-WFH')).toEqual(buttons);
+    }
+    await app.tap('today-WFH');
+    await expect(app.button('Undo')).toBeVisible();
+    const snackbar = await box('snackbar');
+    const title = await app.button('Quick fill').boundingBox();
+    expect([buttons, tab, title].filter((other) => overlap(snackbar, other))).toEqual([]);
+  });
+}
