@@ -1,0 +1,91 @@
+// Checks the phone build as far as that can be done without a mobile SDK.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+
+const MAX_BYTECODE = 3_000_000;
+const FONTS = ['Inter_400Regular', 'Inter_600SemiBold', 'Inter_700Bold', 'Ionicons'];
+
+const root = process.cwd();
+const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dayperch-'));
+const read = (file) => fs.readFileSync(path.join(scratch, file), 'utf8');
+
+function expo(cwd, ...args) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  execFileSync(process.execPath, [path.join(root, 'node_modules/expo/bin/cli'), ...args], {
+    cwd,
+    env,
+  });
+}
+
+before(() => {
+  expo(
+    root,
+    'export',
+    '-p',
+    'android',
+    '-p',
+    'ios',
+    '--source-maps',
+    '--dump-assetmap',
+    '--output-dir',
+    path.join(scratch, 'dist'),
+  );
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
+    fs.cpSync(name, path.join(scratch, name), { recursive: true });
+  }
+  fs.symlinkSync(path.join(root, 'node_modules'), path.join(scratch, 'node_modules'), 'junction');
+  expo(scratch, 'prebuild', '--no-install', '--template', './node_modules/expo/template.tgz');
+});
+
+after(() => fs.rmSync(scratch, { recursive: true }));
+
+for (const platform of ['android', 'ios']) {
+  const bundle = () =>
+    `dist/${JSON.parse(read('dist/metadata.json')).fileMetadata[platform].bundle}`;
+
+  test(`${platform}: the Hermes bytecode is at most 3 MB`, (context) => {
+    const { size } = fs.statSync(path.join(scratch, bundle()));
+    context.diagnostic(`${size} bytes`);
+    assert.match(bundle(), /\.hbc$/);
+    assert.ok(size <= MAX_BYTECODE);
+  });
+
+  test(`${platform}: the bundle holds no preview or test code`, () => {
+    const own = JSON.parse(read(`${bundle()}.map`)).sources.filter(
+      (file) => !file.includes('node_modules'),
+    );
+    assert.ok(own.includes('/src/App.tsx'));
+    assert.deepEqual(
+      own.filter((file) => /^\/(dev|test|e2e|bench)\/|\.test\./.test(file)),
+      [],
+    );
+  });
+}
+
+test('only the fonts in use ship', () => {
+  const fonts = Object.values(JSON.parse(read('dist/assetmap.json'))).filter(({ type }) =>
+    /tf$/.test(type),
+  );
+  assert.deepEqual(fonts.map(({ name }) => name).sort(), FONTS);
+});
+
+test('android: a release has no network, backup, overlay or storage access', () => {
+  const removed = (name) => new RegExp(`"android.permission.${name}"[^>]*tools:node="remove"`);
+  const main = read('android/app/src/main/AndroidManifest.xml');
+  assert.match(read('android/app/src/release/AndroidManifest.xml'), removed('INTERNET'));
+  assert.match(main, /android:allowBackup="false"/);
+  for (const name of ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']) {
+    assert.match(main, removed(name));
+  }
+});
+
+test('ios: no push entitlement, both themes, and scenes', () => {
+  const info = read('ios/Dayperch/Info.plist');
+  assert.doesNotMatch(read('ios/Dayperch/Dayperch.entitlements'), /aps-environment/);
+  assert.match(info, /UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
+  assert.match(info, /UIApplicationSceneManifest/);
+});
