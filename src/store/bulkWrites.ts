@@ -9,8 +9,8 @@ import { MONTHS_PER_BATCH, type StorageSync } from './storageSync';
 export interface Rewrite {
   from: Log;
   to: Log;
-  /** A file that holds `from`. Needed unless the rewrite only adds days. */
-  backupName: string | undefined;
+  /** A file that holds `from`. */
+  backupName: string;
   onProgress(share: number): void;
 }
 
@@ -44,7 +44,7 @@ export async function rewriteLog(
   await sync.load(writes.map(({ key }) => key));
   const touched: string[] = [];
   try {
-    if (backupName) await sync.records.write(ROLLBACK_KEY, backupName);
+    await sync.records.write(ROLLBACK_KEY, backupName);
     for (const { key, text } of writes) {
       touched.push(key);
       await sync.records.write(key, text);
@@ -52,7 +52,7 @@ export async function rewriteLog(
       onProgress(touched.length / writes.length);
       await pause();
     }
-    if (backupName) await sync.records.write(ROLLBACK_KEY, null);
+    await sync.records.write(ROLLBACK_KEY, null);
   } catch {
     sync.markUnsaved([...touched.reverse(), ROLLBACK_KEY]);
     await sync.flush();

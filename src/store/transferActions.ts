@@ -50,15 +50,16 @@ export function createTransferActions({ state, files, persistence, updateSetting
   ) {
     const current = await wholeState();
     const now = new Date();
-    const backupName = plan.needsBackup
-      ? await folder
-          .writeBackup(toJson(allEntries(plan.from), now.toISOString(), current.settings), now)
-          .catch(refuse(SAVE_FAILED, 'The backup could not be written, so nothing was changed.'))
-      : undefined;
+    // Every import has a backup to roll back to. It is kept only if the import changed marked days.
+    const backupName = await folder
+      .writeBackup(toJson(allEntries(plan.from), now.toISOString(), current.settings), now)
+      .catch(refuse(SAVE_FAILED, 'The backup could not be written, so nothing was changed.'));
     if (!(await persistence.rewrite({ ...plan, backupName, onProgress }))) {
+      const rolledBack = !state.getState().saveFailed;
+      if (rolledBack) await succeeds(files.remove(backupName));
       throw new Refusal(SAVE_FAILED, 'Nothing was imported, and your days are as they were.');
     }
-    if (backupName) await succeeds(folder.pruneBackups(backupName));
+    await succeeds(plan.keepsBackup ? folder.pruneBackups(backupName) : files.remove(backupName));
     if (settings && !(await updateSettings(settings))) {
       throw new Refusal(SAVE_FAILED, 'The days were imported, but the settings are not saved yet.');
     }

@@ -79,7 +79,7 @@ export interface ImportPlan {
   conflicts: Conflict[];
   daysRemoved: number;
   notesLost: number;
-  needsBackup: boolean;
+  keepsBackup: boolean;
   tooLarge: boolean;
 }
 

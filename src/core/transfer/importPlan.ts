@@ -51,7 +51,7 @@ export function* planImport(
     notesLost:
       removed.filter(({ note }) => note).length +
       conflicts.filter(({ before, after }) => before.note && before.note !== after.note).length,
-    needsBackup: mode === 'replace' || conflicts.length > 0,
+    keepsBackup: mode === 'replace' || conflicts.length > 0,
     tooLarge: yield* isTooLarge(to),
   };
 }
@@ -60,14 +60,14 @@ export function describePlan({
   conflicts,
   daysRemoved,
   notesLost,
-  needsBackup,
+  keepsBackup,
 }: ImportPlan): string {
   return [
     daysRemoved > 0 && `${counted(daysRemoved, 'day')} not in this file will be deleted.`,
     conflicts.length > 0 && `${counted(conflicts.length, 'day')} you already marked will change.`,
     daysRemoved + conflicts.length === 0 && 'No day you already marked will change.',
     notesLost > 0 && `${counted(notesLost, 'note')} will be lost.`,
-    needsBackup && 'A backup is saved first.',
+    keepsBackup && 'A backup is saved first.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -77,6 +77,9 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
     const spelled = readDateCell(cell);
     if (row.unclosedQuote) collector.skip(line, () => 'A quote is opened and never closed');
     else if (!cell) collector.skip(line, () => 'It has no date');
+    // Spreadsheets count such numbers from different days, so reading one would be a guess.
+    else if (/^\d{5}$/.test(cell))
+      collector.skip(line, () => `${cell} is a number; format the column as dates`);
     else if (!spelled || !isRealDate(spelled.dayFirst)) collector.skipBadDate(line, cell);
     else {
       const note = columns.note === undefined ? undefined : cells[columns.note];

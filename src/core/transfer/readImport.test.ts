@@ -171,7 +171,9 @@ test.each([
   ['date,status,note\n', 'It has no entries'],
   ['{"entries":[{"da', 'not valid JSON'],
   ['{"app":"another","entries":[]}', 'not a Dayperch export'],
-  ['{"schemaVersion":{"toString":1},"entries":[]}', 'not a Dayperch export'],
+  ['{"schemaVersion":{"toString":1},"entries":[]}', 'not a number'],
+  ['My backup: {"app":"work-mode-tracker","entries":[]}', 'other text around it'],
+  ['date,status\n46083,WFO', 'format the column as dates'],
   ['{"schemaVersion":2,"entries":[{"date":"2026-03-02","status":"WFO"}]}', 'newer version'],
 ])('%j cannot be read: %s', (text, cause) => {
   expect(read(text)).toMatchObject({ rows: [], problem: expect.stringContaining(cause) });

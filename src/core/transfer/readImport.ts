@@ -2,6 +2,7 @@ import { MAX_IMPORT_BYTES, MEGABYTE } from '../../constants/limits';
 import type { ReadableFile } from '../../types/services';
 import type { ImportChoices, Reading, Work } from '../../types/transfer';
 import { Refusal, refuse, UNREADABLE_FILE } from '../refusal';
+import { APP_ID } from './exportFile';
 import { readCsv } from './readCsv';
 import { readJson } from './readJson';
 import { unreadable } from './rowCollector';
@@ -35,5 +36,9 @@ export async function textOfFile(file: ReadableFile): Promise<string> {
 export function* readImport(source: string, choices: ImportChoices): Work<Reading> {
   const text = source.replace(/^\uFEFF/, '');
   if (!text.trim()) return unreadable('csv', 'It is empty.');
-  return yield* (JSON_START.test(text) ? readJson : readCsv)(text, choices);
+  if (JSON_START.test(text)) return yield* readJson(text, choices);
+  const reading = yield* readCsv(text, choices);
+  return reading.problem && text.includes(`"${APP_ID}"`)
+    ? unreadable('json', 'It is a JSON export with other text around it. Remove that text.')
+    : reading;
 }

@@ -24,10 +24,12 @@ export function* readJson(text: string, choices: ImportChoices): Work<Reading> {
   if (!isObject(file))
     return unreadable('json', 'It is not valid JSON. It may have been cut short.');
   const { app = APP_ID, schemaVersion = SCHEMA_VERSION, entries } = file;
-  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
+  if (typeof schemaVersion !== 'number')
+    return unreadable('json', 'Its schemaVersion is not a number.');
+  if (schemaVersion > SCHEMA_VERSION) {
     return unreadable('json', 'It was made by a newer version of Dayperch. Update the app first.');
   }
-  if (app !== APP_ID || typeof schemaVersion !== 'number' || !Array.isArray(entries)) {
+  if (app !== APP_ID || !Array.isArray(entries)) {
     return unreadable('json', 'It is JSON, but not a Dayperch export.');
   }
 

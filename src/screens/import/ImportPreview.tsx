@@ -63,7 +63,7 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
     onDone({
       imported: reading.rows.length,
       skipped: reading.skippedCount,
-      backedUp: plan.needsBackup,
+      backedUp: plan.keepsBackup,
     });
   }
 
