@@ -1,6 +1,6 @@
 import { STATUSES } from '../constants/statuses';
 import type { DateKey, DayEntry, Status, StatusCounts } from '../types/model';
-import { cleanNote, shortenNote } from './notes';
+import { cleanNote } from './notes';
 
 export const isStatus = (value: unknown): value is Status => STATUSES.includes(value as Status);
 
@@ -39,7 +39,7 @@ export const saySame = (a: DayEntry, b: DayEntry) => a.status === b.status && a.
 export function mergeUnseen(stored?: DayEntry, made?: DayEntry | null): DayEntry | null {
   if (!stored || !made) return made ?? stored ?? null;
   const notes = new Set([stored.note, made.note].filter(Boolean));
-  const note = shortenNote([...notes].join('\n'));
+  const note = [...notes].join('\n');
   return makeEntry({ ...made, note, createdAt: stored.createdAt });
 }
 

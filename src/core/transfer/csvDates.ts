@@ -59,3 +59,20 @@ export function readDateCell(cell: string): SpelledDate | undefined {
 }
 
 export const isDateCell = (cell: string) => readDateCell(cell) !== undefined;
+
+/** The order that a file's own dates prove, unless they prove both. */
+export function provenOrder(dates: readonly SpelledDate[]): DateOrder | undefined {
+  const orders = (['dayFirst', 'monthFirst'] as const).filter((order) =>
+    dates.some(({ proves }) => proves === order),
+  );
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+/** Days change more often than years, so `26-03-02`, `26-03-03` cannot be taken as 2002 and 2003. */
+export function withDoubtfulYear(cells: readonly string[]): ReadonlySet<string> {
+  const short = cells.filter((cell) => /^\d\d[-/.]\d\d[-/.]\d\d$/.test(cell));
+  const variety = (at: number) => new Set(short.map((cell) => cell.slice(at, at + 2))).size;
+  return new Set(
+    variety(6) > variety(0) && short.every((cell) => Number(cell.slice(3, 5)) <= 12) ? short : [],
+  );
+}

@@ -1,142 +1,80 @@
-// Works out a CSV's separator, header and columns from its first rows.
-import type { Columns } from '../../types/transfer';
-import { isStatus } from '../entries';
+// Works out a CSV's separator and header from its first rows.
+import { findColumns, isStatusCell, namesIn, type ColumnGuess } from './csvColumns';
 import { isDateCell } from './csvDates';
 import { csvRows, type CsvRow } from './csvRows';
+import { best } from '../numbers';
 
-export interface CsvLayout {
+export interface CsvLayout extends ColumnGuess {
   separator: string;
-  header?: CsvRow;
+  /** Empty when the file has none. */
+  header: string[];
   /** Rows above this line are titles, unless they hold a date. */
   firstDataLine: number;
-  columns: Columns;
-  /** The column that a typed note, with its unquoted separators, can spill out of. */
-  lastColumn: number;
   /** What to call each column when asking the user. */
   names: string[];
-  /** Neither the header nor the content settles every column. */
-  unsure: boolean;
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 200;
+const SAMPLE_LENGTH = 65_536;
 
-const NAMES = {
-  date: /^dates?\b/i,
-  status: /^status$/i,
-  note: /^(note|comment|remark|description|detail|memo)s?\b/i,
-};
-const STATUS_SYNONYM = /\b(status|state|mode|location|type|where)\b/i;
-/** Numbers, times and weekday names: what an extra column holds, and a note does not. */
-const FILLER = /^([-+\d\s.,:%]+|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\.?)$/i;
-
-export function readStatusCell(cell: string) {
-  const word = cell.trim().toUpperCase();
-  return isStatus(word) ? word : undefined;
-}
-
-const isStatusCell = (cell: string) => readStatusCell(cell) !== undefined;
-const isWords = (cell: string) => cell.trim() !== '' && !FILLER.test(cell) && !isDateCell(cell);
-const isData = ({ cells }: CsvRow) => cells.some(isDateCell) || cells.some(isStatusCell);
-
-const namesIn = ({ cells }: CsvRow) =>
-  Object.values(NAMES).filter((name) => cells.some((cell) => name.test(cell.trim()))).length;
-
-/** The first item with the highest score, if any scores at all. */
-function best<Item>(items: readonly Item[], score: (item: Item) => number): Item | undefined {
-  const scores = items.map(score);
-  const top = Math.max(0, ...scores);
-  return top > 0 ? items[scores.indexOf(top)] : undefined;
-}
+const hasDate = ({ cells }: CsvRow) => cells.some(isDateCell);
+const hasStatus = ({ cells }: CsvRow) => cells.some(isStatusCell);
+const filled = ({ cells }: CsvRow) => cells.filter(Boolean).length;
 
 function sample(text: string, separator: string) {
   const rows: CsvRow[] = [];
-  for (const row of csvRows(text, { separator })) {
-    if (rows.push(row) === SAMPLE_ROWS) break;
+  for (const row of csvRows(text.slice(0, SAMPLE_LENGTH), { separator })) {
+    if (row.cells.length > 0 && rows.push(row) === SAMPLE_ROWS) break;
   }
   return { separator, rows };
 }
 
 function findHeader(rows: readonly CsvRow[]): CsvRow | undefined {
+  const wideRowsAbove = (end: CsvRow | undefined) =>
+    rows.filter((row) => row.line < (end?.line ?? Infinity) && filled(row) >= 2 && !hasDate(row));
   // A title may hold a date, but a row with both a date and a status ends the titles.
-  const firstEntry = rows.find(({ cells }) => cells.some(isDateCell) && cells.some(isStatusCell));
-  const named = rows.find(
-    (row) => row.line < (firstEntry?.line ?? Infinity) && !isData(row) && namesIn(row) >= 2,
+  const named = wideRowsAbove(rows.find((row) => hasDate(row) && hasStatus(row))).find(
+    ({ cells }) => namesIn(cells) >= 2,
   );
-  const above = rows.slice(0, Math.max(0, rows.findIndex(isData)));
-  const wide = above.filter(({ cells }) => cells.filter(Boolean).length >= 2);
-  return named ?? wide.findLast((row) => namesIn(row) > 0) ?? wide.at(-1);
-}
-
-function findColumns(
-  header: readonly string[],
-  data: readonly CsvRow[],
-  width: number,
-  lastColumn: number,
-) {
-  const all = Array.from({ length: width }, (_, column) => column);
-  const named = (name: RegExp) => all.filter((column) => name.test(header[column]?.trim() ?? ''));
-  const holding = (test: (cell: string) => boolean) => (column: number) =>
-    data.filter(({ cells }) => test(cells[column] ?? '')).length;
-
-  const date =
-    named(/^date$/i)[0] ??
-    best(named(NAMES.date), holding(isDateCell)) ??
-    best(all, holding(isDateCell));
-  const [namedNote] = [...named(/^notes?$/i), ...named(NAMES.note)];
-  const wordy = all.filter(
-    (column) =>
-      column !== date &&
-      column !== namedNote &&
-      column <= lastColumn &&
-      holding(isWords)(column) > 0,
+  const above = wideRowsAbove(rows.find(hasDate));
+  // Unknown words are a header if they name every column, and otherwise a title with a comma in it.
+  const widest = Math.max(...rows.filter(hasDate).map(filled));
+  return (
+    named ??
+    above.findLast(({ cells }) => namesIn(cells) > 0) ??
+    above.findLast((row) => filled(row) >= widest && !hasStatus(row))
   );
-  const status =
-    named(NAMES.status)[0] ??
-    best(all, holding(isStatusCell)) ??
-    named(STATUS_SYNONYM)[0] ??
-    (wordy.length === 1 ? wordy[0] : undefined);
-  if (status === undefined) return { columns: { date, note: namedNote }, unsure: true };
-  if (namedNote !== undefined && namedNote !== status)
-    return { columns: { date, status, note: namedNote }, unsure: false };
-
-  const spare = wordy.filter((column) => column !== status);
-  // Under an English header, a column such as "Employee" must not replace anyone's notes unasked.
-  if (named(NAMES.date).length > 0) return { columns: { date, status }, unsure: spare.length > 0 };
-  // The first note may come after the sample.
-  const blank = [...all, width].find(
-    (column) => column > Math.max(status, date ?? 0) && holding(Boolean)(column) === 0,
-  );
-  return { columns: { date, status, note: spare[0] ?? blank }, unsure: spare.length > 1 };
 }
 
 export function findLayout(text: string): CsvLayout {
-  const samples = SEPARATORS.map((separator) => sample(text, separator));
+  const isSplitWell = (row: CsvRow) =>
+    row.cells.length > 1 && (hasDate(row) || namesIn(row.cells) > 1);
   const { separator, rows } =
     best(
-      samples,
-      (tried) =>
-        tried.rows.filter((row) => row.cells.length > 1 && (isData(row) || namesIn(row) > 1))
-          .length,
+      SEPARATORS.map((tried) => sample(text, tried)),
+      (tried) => tried.rows.filter(isSplitWell).length,
     ) ?? sample(text, ',');
 
-  const header = findHeader(rows);
-  const firstDataLine = header ? header.line + 1 : (rows.find(isData)?.line ?? 1);
-  const data = rows.filter(({ line }) => line >= firstDataLine);
-  const widths = data.filter(isData).map(({ cells }) => cells.length);
-  const width = Math.max(header?.cells.length ?? 0, ...widths);
-  // Without a header, the shortest row ends at the note or just before it.
-  const lastColumn = (header?.cells.length ?? Math.max(3, Math.min(width, ...widths))) - 1;
-  const names = Array.from({ length: Math.min(width, lastColumn + 1) }, (_, column) => {
-    const example = data.find(({ cells }) => cells[column])?.cells[column];
-    return header?.cells[column] || example || `Column ${column + 1}`;
-  });
-  return {
-    separator,
-    header,
-    firstDataLine,
-    lastColumn,
-    names,
-    ...findColumns(header?.cells ?? [], data, width, lastColumn),
-  };
+  const headerRow = findHeader(rows);
+  const header = headerRow?.cells.slice(0, headerRow.cells.findLastIndex(Boolean) + 1) ?? [];
+  const firstDataLine = headerRow
+    ? headerRow.line + 1
+    : (rows.find((row) => hasDate(row) || hasStatus(row))?.line ?? 1);
+  const data = rows
+    .filter((row) => row.line >= firstDataLine && hasDate(row))
+    .map(({ cells }) => cells);
+
+  // Past the header, the shortest row ends at the note or just before it; longer ones spill.
+  const widths = data.map((cells) => cells.length);
+  const width = Math.max(
+    header.length,
+    Math.min(Math.max(0, ...widths), Math.max(3, Math.min(...widths))),
+  );
+  const names = Array.from(
+    { length: width },
+    (_, column) =>
+      header[column] || data.find((cells) => cells[column])?.[column] || `Column ${column + 1}`,
+  );
+  return { separator, header, firstDataLine, names, ...findColumns(header, data, width) };
 }

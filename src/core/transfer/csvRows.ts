@@ -3,6 +3,7 @@ export interface CsvRow {
   line: number;
   /** Where the row ends in the text. */
   end: number;
+  /** None for a blank row. */
   cells: string[];
   /** A quote opened and never closed. The row stops at its own line, so it swallows no other. */
   unclosedQuote: boolean;
@@ -29,7 +30,7 @@ function countBreaks(text: string): number {
   return count;
 }
 
-/** The rows that hold anything. Quoted cells come back exactly, others trimmed. Lines end in \n. */
+/** Quoted cells come back exactly, others trimmed. Lines end in \n. */
 export function* csvRows(text: string, { separator, openColumn }: CsvDialect): Generator<CsvRow> {
   const find = (pattern: RegExp, from: number) => {
     pattern.lastIndex = from;
@@ -37,6 +38,7 @@ export function* csvRows(text: string, { separator, openColumn }: CsvDialect): G
   };
   const cellEnd = new RegExp(`[${separator}\n]`, 'g');
   const content = new RegExp(`[^${separator}\\s]`, 'g');
+  const notPadding = new RegExp(`[^${separator} ]`, 'g');
   const lineEnd = /\n/g;
   const notSpace = /[^ ]/g;
   let at = 0;
@@ -52,10 +54,10 @@ export function* csvRows(text: string, { separator, openColumn }: CsvDialect): G
   function readCell(row: CsvRow): string {
     const start = find(notSpace, at);
     let plainFrom = start;
-    if (text[start] === '"') {
+    if (text[start] === '"' && row.cells.length < MOST_COLUMNS) {
       const close = closingQuote(text, start);
       const inside = text.slice(start + 1, Math.max(close, start));
-      const after = find(notSpace, close + 1);
+      const after = find(row.cells.length === openColumn ? notPadding : notSpace, close + 1);
       if (
         close >= 0 &&
         (after === text.length || text[after] === separator || text[after] === '\n')
@@ -84,6 +86,6 @@ export function* csvRows(text: string, { separator, openColumn }: CsvDialect): G
     } while (text[at++] === separator);
     line += 1;
     row.end = at;
-    if (row.cells.some((cell) => cell.trim())) yield row;
+    yield row.cells.some((cell) => cell.trim()) ? row : { ...row, cells: [] };
   }
 }

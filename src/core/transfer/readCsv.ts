@@ -1,7 +1,14 @@
-import type { DateOrder, ImportChoices, Reading, Work } from '../../types/transfer';
+import type { ImportChoices, Reading, Work } from '../../types/transfer';
 import { isRealDate } from '../dates';
-import { isDateCell, readDateCell, type SpelledDate } from './csvDates';
-import { findLayout, readStatusCell, type CsvLayout } from './csvLayout';
+import {
+  isDateCell,
+  provenOrder,
+  readDateCell,
+  withDoubtfulYear,
+  type SpelledDate,
+} from './csvDates';
+import { readStatusCell } from './csvColumns';
+import { findLayout, type CsvLayout } from './csvLayout';
 import { csvRows, type CsvRow } from './csvRows';
 import { unguard } from './formulaGuard';
 import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
@@ -21,9 +28,8 @@ function isHeading({ line, cells }: CsvRow, { header, firstDataLine }: CsvLayout
   if (line < firstDataLine) return !cells.some(isDateCell);
   // Files that were joined repeat their header.
   return (
-    header?.cells.every(
-      (name, column) => name.toLowerCase() === (cells[column] ?? '').toLowerCase(),
-    ) ?? false
+    header.length > 0 &&
+    header.every((name, column) => name.toLowerCase() === (cells[column] ?? '').toLowerCase())
   );
 }
 
@@ -37,12 +43,11 @@ const holdsRows = (cell: string, separator: string) =>
         index > 0 && line.includes(separator) && line.split(separator, 20).some(isDateCell),
     );
 
-/** The order that the file's own dates prove, unless they prove both. */
-function provenOrder(rows: readonly DatedRow[]): DateOrder | undefined {
-  const orders = (['dayFirst', 'monthFirst'] as const).filter((order) =>
-    rows.some(({ spelled }) => spelled.proves === order),
-  );
-  return orders.length === 1 ? orders[0] : undefined;
+function whyNoDate(cell: string): string {
+  if (!cell) return 'It has no date';
+  // Spreadsheets count such numbers from different days, so reading one would be a guess.
+  if (/^\d{5}$/.test(cell)) return `${cell} is a number; format the column as dates`;
+  return `${quoted(cell)} can't be read as a date such as 2026-03-02`;
 }
 
 export function* readCsv(source: string, choices: ImportChoices): Work<Reading> {
@@ -52,7 +57,7 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
   if (columns.date === undefined) {
     return unreadable(
       'csv',
-      'No dates were found. Each row needs a date and a status, such as 2026-03-02,WFO.',
+      'No column of dates was found. Each row needs a date, a comma and a status, such as 2026-03-02,WFO.',
     );
   }
   const columnQuestion =
@@ -62,7 +67,10 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
   }
 
   const { separator } = layout;
-  const openColumn = columns.note === layout.lastColumn ? columns.note : undefined;
+  const openColumn =
+    (columns.note ?? 0) >= (layout.header.length || layout.names.length) - 1
+      ? columns.note
+      : undefined;
   const collector = createRowCollector('csv', choices);
   const found: Partial<Reading> = { columnQuestion };
   const dated: DatedRow[] = [];
@@ -72,26 +80,29 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
     if (count++ % ROWS_PER_STEP === 0) yield (SPLITTING * row.end) / text.length;
     const { line, cells } = row;
     if (cells.some((cell) => holdsRows(cell, separator))) found.suspectQuoteLine ??= line;
-    if (isHeading(row, layout)) continue;
+    if (cells.length === 0 || isHeading(row, layout)) continue;
     const cell = cells[columns.date]?.trim() ?? '';
     const spelled = readDateCell(cell);
     if (row.unclosedQuote) collector.skip(line, () => 'A quote is opened and never closed');
-    else if (!cell) collector.skip(line, () => 'It has no date');
-    // Spreadsheets count such numbers from different days, so reading one would be a guess.
-    else if (/^\d{5}$/.test(cell))
-      collector.skip(line, () => `${cell} is a number; format the column as dates`);
-    else if (!spelled || !isRealDate(spelled.dayFirst)) collector.skipBadDate(line, cell);
+    else if (!spelled) collector.skip(line, () => whyNoDate(cell));
+    else if (!isRealDate(spelled.dayFirst)) collector.skipBadDate(line, cell);
     else {
       const note = columns.note === undefined ? undefined : cells[columns.note];
       dated.push({ line, text: cell, spelled, word: cells[columns.status]?.trim() ?? '', note });
     }
   }
 
-  const proven = provenOrder(dated);
+  const proven = provenOrder(dated.filter(({ word }) => word).map(({ spelled }) => spelled));
+  const doubtful = withDoubtfulYear(dated.map((row) => row.text));
   const order = proven ?? choices.dateOrder;
-  const hasNotes = dated.some(({ note }) => note !== undefined);
+  // Empty cells without a header are trailing separators, and must not erase notes.
+  const hasNotes = Boolean(layout.header[columns.note ?? -1]) || dated.some(({ note }) => note);
   for (const [index, { line, text: cell, spelled, word, note }] of dated.entries()) {
     if (index % ROWS_PER_STEP === 0) yield SPLITTING + ((1 - SPLITTING) * index) / dated.length;
+    if (doubtful.has(cell)) {
+      collector.skip(line, () => `${quoted(cell)} needs a year of four digits`);
+      continue;
+    }
     const { dayFirst, monthFirst } = spelled;
     const ambiguous = dayFirst !== monthFirst;
     if (ambiguous && !proven) found.dateQuestion ??= { text: cell, dayFirst, monthFirst };
