@@ -101,6 +101,33 @@ test('every way out of the Day sheet asks first, and none saves', async ({ app, 
   expect(await app.markedDays()).toEqual([]);
 });
 
+test('the second half of a double tap lands on nothing', async ({ app, page }) => {
+  /** Holds the clock between the two taps, so that a slow machine cannot draw them apart. */
+  async function doubleTap(target, appears, across = 0.5) {
+    await target.hover();
+    const { x, y, width, height } = await target.boundingBox();
+    const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 30_000));
+    await tap();
+    for (let wait = 0; wait < 4; wait++) await page.clock.runFor(40);
+    await expect(appears).toBeVisible();
+    await tap();
+    await page.clock.resume();
+  }
+
+  await app.open({ entries: MARCH });
+  await app.day('2027-03-01').tap();
+  await page.getByTestId('note-input').fill('Keep this');
+  await doubleTap(app.button('Save'), app.button('Undo'), 0.9);
+  await expect(app.day('2027-03-01')).toHaveAccessibleName(/has a note/);
+
+  await app.paste('2027-03-03,WFH');
+  await app.press('Back');
+  await doubleTap(app.button('Preview'), app.button('Confirm'));
+  await expect(page.getByText('1 day you already marked will change')).toBeVisible();
+  await expect(app.button('Confirm')).toBeEnabled();
+});
+
 test('missed days are offered one after another', async ({ app, page }) => {
   await app.open({ entries: days('2027-03', { WFO: [12, 16] }) });
   const card = page.getByTestId('missed-day');

@@ -77,8 +77,10 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     marginHorizontal: 0,
-    marginVertical: 0,
-    maxHeight: '96%',
+    marginVertical: SPACE.sm,
+    flexShrink: 1,
+    // On iOS Paper gives this to an inner view, where anything less would clip the content.
+    maxHeight: '100%',
     borderRadius: RADIUS.sheet,
   },
   body: {

@@ -17,11 +17,18 @@ interface RowProps {
 }
 
 /** An icon, a title with its caption, and a control at the end. */
-export function Row({ icon, hue, title, caption, children }: PropsWithChildren<RowProps>) {
+export function Row({
+  icon,
+  hue,
+  title,
+  caption,
+  snug,
+  children,
+}: PropsWithChildren<RowProps & { snug?: boolean }>) {
   return (
     <View style={styles.row}>
       <IconCircle icon={icon} hue={hue} />
-      <View style={styles.words}>
+      <View style={[styles.words, snug && styles.snug]}>
         <Text variant="strong" tone={hue === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -40,7 +47,7 @@ export function Row({ icon, hue, title, caption, children }: PropsWithChildren<R
 export function FieldRow({ children, ...row }: PropsWithChildren<RowProps>) {
   return (
     <View style={styles.field}>
-      <Row {...row} />
+      <Row snug {...row} />
       {children}
     </View>
   );
@@ -122,7 +129,9 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1 },
   // A phone's switch has its own size; a browser's is tiny unless given one.
-  switch: { height: Platform.select({ web: 24 }) },
+  switch: { alignSelf: 'center', height: Platform.select({ web: 24 }) },
+  // On a phone, growing words would stretch their row and always push the control down.
+  snug: { flexGrow: 0 },
   field: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,6 +7,7 @@ import { themedStyles, useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { CloseButton } from './IconButton';
 import { Notices } from './Notices';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface PageProps extends PropsWithChildren {
@@ -110,6 +111,7 @@ export function ModalScreen({ title, actions, footer, list, children }: ModalPro
           style={[styles.column, styles.footer, { width, paddingBottom: insets.bottom + SPACE.md }]}
         >
           {footer}
+          <TapShield />
         </View>
       )}
     </Page>

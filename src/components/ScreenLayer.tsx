@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { TapShield } from './TapShield';
 
 /** A dialog calls this with true while it is open. */
 export const CoverContext = createContext<(covered: boolean) => void>(() => undefined);
@@ -24,6 +25,8 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
   const covered = !useIsFocused() || underDialog;
   // Shutting a screen off restyles all of it, so that waits until what covers it has painted.
   const shut = useDeferredValue(covered) && covered;
+  const [hasChanged, setHasChanged] = useState(modal);
+  if (covered && !hasChanged) setHasChanged(true);
   const content = useRef<View>(null);
   const lastFocused = useRef<{ focus(): void }>(null);
 
@@ -49,6 +52,7 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
             <CoverContext value={setUnderDialog}>{children}</CoverContext>
           </View>
         </Portal.Host>
+        {hasChanged && <TapShield key={String(covered)} />}
       </View>
     </KeyboardAvoidingView>
   );

@@ -35,7 +35,8 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.option, { flexBasis: `${99 / columns}%` }]}
           >
-            <View style={[styles.face, selected && styles.selected]}>
+            {/* Android drops the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.face, selected && styles.selected]}>
               <Text
                 variant={selected ? 'strong' : 'body'}
                 tone={selected ? 'accent' : 'text'}

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
@@ -40,6 +41,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
           {/* PaperProvider resets a custom theme's animation scale; this puts it back. */}
           <PaperThemeProvider theme={paperTheme}>
             <StatusBar style={dark ? 'light' : 'dark'} />
+            <NavigationBar style={dark ? 'light' : 'dark'} />
             {children}
           </PaperThemeProvider>
         </PaperProvider>

@@ -47,7 +47,7 @@ export const TabBar = memo(function TabBar({ openTab, navigation }: Props) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View style={[styles.tile, open && styles.openTile]}>
+              <View collapsable={false} style={[styles.tile, open && styles.openTile]}>
                 <Icon
                   name={open ? icon : `${icon}-outline`}
                   size={22}

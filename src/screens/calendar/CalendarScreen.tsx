@@ -4,6 +4,7 @@ import { PillButton } from '../../components/PillButton';
 import { TabScreen } from '../../components/Screen';
 import { TargetCard } from '../../components/TargetCard';
 import { monthsFrom } from '../../core/periods';
+import { useLayout } from '../../hooks/useLayout';
 import { MissedDayCard } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
 import { QuickFillCard } from './QuickFillCard';
@@ -16,6 +17,7 @@ import { useVisibleMonth } from './useVisibleMonth';
 
 export function CalendarScreen() {
   const scroll = useRef<ScrollView>(null);
+  const { gap } = useLayout();
   const { month, setMonth, showToday } = useVisibleMonth();
   const { fillStatus, setFillStatus, startFill, stopFill } = useQuickFill();
   const { toggleDay, clearDialog } = useToggleDay();
@@ -53,6 +55,7 @@ export function CalendarScreen() {
           onToggleDay={toggleDay}
         />
         <View
+          style={{ gap }}
           onLayout={({ nativeEvent: { layout } }) => setButtonsBottom(layout.y + layout.height)}
         >
           {fillStatus ? (
@@ -60,8 +63,8 @@ export function CalendarScreen() {
           ) : (
             <TodayCard highlighted={highlighted} onToggleDay={toggleDay} />
           )}
+          {!fillStatus && <MissedDayCard remindedDay={remindedDay} />}
         </View>
-        {!fillStatus && <MissedDayCard remindedDay={remindedDay} />}
         <TargetCard {...monthsFrom(month)} testID="month-target" />
       </TabScreen>
       <UndoBar cardsTop={cardsTop} buttonsBottom={cardsTop + buttonsBottom} />

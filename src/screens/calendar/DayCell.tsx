@@ -64,6 +64,7 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
       style={[styles.cell, compact && styles.smallCell, date === today && styles.today]}
     >
       <Face
+        collapsable={false}
         {...(changed && { popFor: entry?.status })}
         style={[
           styles.face,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Tappable } from '../../components/Tappable';
+import { TapShield } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { SIZE, SPACE } from '../../constants/scales';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
@@ -49,6 +50,7 @@ export const MissedDayCard = memo(function MissedDayCard({
           </Tappable>
         ))}
       </View>
+      <TapShield key={day} />
     </Card>
   );
 });

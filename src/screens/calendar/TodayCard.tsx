@@ -16,19 +16,12 @@ import type { ToggleDay } from './useToggleDay';
 
 /** Once shown it keeps its line, so that the first mark does not move the buttons under the finger. */
 const FirstHint = memo(function FirstHint() {
-  const { gap } = useLayout();
   const empty = useAppState(hasNoEntries);
   const [shown, setShown] = useState(empty);
   if (empty && !shown) setShown(true);
   if (!shown) return null;
   return (
-    <Text
-      variant="label"
-      tone={empty ? 'accent' : 'muted'}
-      growth="large"
-      centered
-      style={{ marginBottom: gap }}
-    >
+    <Text variant="label" tone={empty ? 'accent' : 'muted'} growth="large" centered>
       {empty ? 'Tap a mode to log today' : 'Tap any day to edit it'}
     </Text>
   );

@@ -1,14 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { SIZE } from '../../constants/scales';
+import { RADIUS, SIZE } from '../../constants/scales';
 import { weekOrder } from '../../core/dates';
 import { weekdayName } from '../../core/wording';
 import { useActions, useSetting } from '../../hooks/useAppStore';
+import { themedStyles } from '../../hooks/useTheme';
 import type { MonthKey, Status } from '../../types/model';
-
-const HEIGHT = 26;
 
 /** The weekday names. Given Quick fill's status and month, each is a button that fills its column. */
 export const WeekdayRow = memo(function WeekdayRow({
@@ -18,6 +17,7 @@ export const WeekdayRow = memo(function WeekdayRow({
   status?: Status;
   month?: MonthKey;
 }) {
+  const styles = useStyles();
   const { fillWeekday } = useActions();
   const firstDay = useSetting('firstDayOfWeek');
   return (
@@ -32,11 +32,10 @@ export const WeekdayRow = memo(function WeekdayRow({
           <Tappable
             key={weekday}
             aria-label={`Fill every unmarked ${weekdayName(weekday)}`}
-            hitSlop={{ top: SIZE.touch - HEIGHT }}
             onPress={() => fillWeekday(month, weekday, status)}
-            style={styles.day}
+            style={styles.target}
           >
-            {name}
+            <View style={[styles.day, styles.pill]}>{name}</View>
           </Tappable>
         ) : (
           <View key={weekday} aria-hidden style={styles.day}>
@@ -48,7 +47,10 @@ export const WeekdayRow = memo(function WeekdayRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ hues }) => ({
   row: { flexDirection: 'row' },
-  day: { flex: 1, height: HEIGHT, alignItems: 'center', justifyContent: 'center' },
-});
+  day: { flex: 1, height: 26, alignItems: 'center', justifyContent: 'center' },
+  // Real height: hit slop would reach over the month's arrows.
+  target: { flex: 1, height: SIZE.touch, paddingHorizontal: 2, paddingVertical: 7 },
+  pill: { borderRadius: RADIUS.round, backgroundColor: hues.accent.tint },
+}));

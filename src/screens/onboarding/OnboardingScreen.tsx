@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Pager } from '../../components/Pager';
+import { TapShield } from '../../components/TapShield';
 import { RADIUS, SPACE } from '../../constants/scales';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions } from '../../hooks/useAppStore';
@@ -55,6 +56,7 @@ export function OnboardingScreen() {
           }
           style={styles.button}
         />
+        {page === LAST_PAGE && <TapShield />}
       </View>
     </View>
   );

@@ -24,7 +24,10 @@ export function Swatch({ name, color, columns, selected, icon, onPress }: Props)
       onPress={onPress}
       style={[styles.target, { flexBasis: `${99 / columns}%` }]}
     >
-      <View style={[styles.ring, selected && [styles.selected, { borderColor: color }]]}>
+      <View
+        collapsable={false}
+        style={[styles.ring, selected && [styles.selected, { borderColor: color }]]}
+      >
         <View style={[styles.disc, { backgroundColor: color }]}>
           {mark && <Icon name={mark} size={18} color={textOn(color)} />}
         </View>

@@ -41,7 +41,7 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
     return (
       <>
         <EmptyPeriod />
-        <TargetCard {...range} testID="office-target" />
+        {range.end >= today && <TargetCard {...range} testID="office-target" />}
       </>
     );
   }
