@@ -10,7 +10,7 @@ const SILHOUETTE =
   '#tiles { mask: url(#cut-out) } #tiles rect { fill: white } #signs { display: none }';
 const OPAQUE = `body { background: ${expo.android.adaptiveIcon.backgroundColor} }`;
 
-// `share` is how much of the side the emblem takes. Android masks launcher and splash icons to a circle.
+// `share` is how much of the side the emblem takes, leaving room for Android’s round masks.
 const ICONS = [
   { name: 'icon', side: 1024, share: 0.76, css: OPAQUE },
   { name: 'adaptive-icon', side: 1024, share: 0.5 },

@@ -20,7 +20,7 @@ interface Props extends PropsWithChildren {
 const RISE = 36;
 const DISMISS_DISTANCE = 90;
 
-/** The body of a transparent modal. Close, the backdrop and a swipe all ask the navigator to go back. */
+/** The body of a transparent modal. Close, the backdrop and a swipe all go back. */
 export function Sheet({ title, subtitle, footer, children }: Props) {
   const styles = useStyles();
   const { goBack } = useNavigation();

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { FIRST_DATE, FIRST_YEAR, LAST_DATE } from '../constants/limits';
 import type { DateKey, DateRange, MonthKey } from '../types/model';
 
-export interface CalendarDay {
+interface CalendarDay {
   date: DateKey;
   /** 0 is Sunday. */
   weekday: number;
@@ -11,7 +11,7 @@ export interface CalendarDay {
 
 const pad = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
-export const makeMonth = (year: number, month: number): MonthKey => `${year}-${pad(month)}`;
+const makeMonth = (year: number, month: number): MonthKey => `${year}-${pad(month)}`;
 export const makeDate = (year: number, month: number, day: number): DateKey =>
   `${makeMonth(year, month)}-${pad(day)}`;
 

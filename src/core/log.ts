@@ -3,7 +3,7 @@ import { isWithin, monthOf, monthsOf } from './dates';
 
 export const entryOn = (log: Log, date: DateKey) => log[monthOf(date)]?.[date];
 
-export const entriesOfMonth = (log: Log, month: MonthKey): DayEntry[] =>
+const entriesOfMonth = (log: Log, month: MonthKey): DayEntry[] =>
   Object.values(log[month] ?? {}).sort((a, b) => (a.date < b.date ? -1 : 1));
 
 export const entriesWithin = (log: Log, range: DateRange) =>

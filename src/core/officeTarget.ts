@@ -3,7 +3,7 @@ import { daysOf } from './dates';
 import { entryOn } from './log';
 import { counted, plural } from './wording';
 
-export interface TargetProgress {
+interface TargetProgress {
   needed: number;
   /** Office days up to today. */
   done: number;

@@ -24,7 +24,7 @@ export const formatMonth = (month: MonthKey, width?: Width) =>
   `${monthName(month, width)} ${yearOf(month)}`;
 
 /** "18 March" */
-export const formatDay = (date: DateKey, width?: Width) =>
+const formatDay = (date: DateKey, width?: Width) =>
   `${dayNumberOf(date)} ${monthName(date, width)}`;
 
 /** "18 March 2027" */

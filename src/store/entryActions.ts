@@ -47,7 +47,7 @@ export function createEntryActions(state: StateStore, persistence: Persistence, 
   return {
     markDays,
 
-    /** Sets a day, or clears it if it has that status. A day with a note is left for the user to confirm. */
+    /** Sets a day, or clears it if it has that status. A day with a note is never cleared here. */
     toggleDay(date: DateKey, status: Status): 'done' | 'hasNote' {
       const entry = entryAt(date);
       if (entry?.status !== status) markDays([date], status);

@@ -8,7 +8,7 @@ import type { RecordStore } from './recordStore';
 import type { StateStore } from './state';
 
 /** A record's text; null where there is none, undefined where the read failed. */
-export type RecordRead = [key: string, text: string | null | undefined];
+type RecordRead = [key: string, text: string | null | undefined];
 
 const changedFromDefault = (settings: Settings): Partial<Settings> =>
   Object.fromEntries(

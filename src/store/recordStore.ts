@@ -21,7 +21,7 @@ export function createRecordStore(storage: KeyValueStorage) {
   }
 
   return {
-    /** Must succeed before any read or write. Only the first listing counts: iOS drops from later ones a key that failed to read. */
+    /** Must succeed first. It runs once: iOS stops listing a key after failing to read it. */
     async list() {
       if (!listed) stored = new Set(await storage.getAllKeys());
       listed = true;

@@ -20,7 +20,7 @@ export interface DayEntry {
   updatedAt: string;
 }
 
-export type MonthEntries = Readonly<Record<DateKey, DayEntry>>;
+type MonthEntries = Readonly<Record<DateKey, DayEntry>>;
 
 export type Log = Readonly<Record<MonthKey, MonthEntries>>;
 

@@ -40,7 +40,7 @@ export interface FolderFile extends ReadableFile {
   modifiedAt: number;
 }
 
-export interface PickedFile extends ReadableFile {
+interface PickedFile extends ReadableFile {
   /** Deletes the copy that the picker made. */
   release(): void;
 }

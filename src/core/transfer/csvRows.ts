@@ -9,7 +9,7 @@ export interface CsvRow {
   unclosedQuote: boolean;
 }
 
-export interface CsvDialect {
+interface CsvDialect {
   separator: string;
   /** An unquoted cell in this column runs to the end of its line, separators and all. */
   openColumn?: number;

@@ -80,15 +80,13 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
         >
           {dayNumberOf(date)}
         </Text>
-        {status && hue ? (
+        {status && hue && (
           <Icon
             name={STATUS_INFO[status].icon}
             size={compact ? 10 : 13}
             color={future ? hue.ink : hue.onFill}
             style={compact ? styles.smallIcon : styles.icon}
           />
-        ) : (
-          <View style={compact ? styles.smallIconSpace : styles.iconSpace} />
         )}
         {entry?.note !== undefined && (
           <View testID="note-dot" style={[styles.dot, { backgroundColor: textColor }]} />
@@ -99,18 +97,24 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { flex: 1, padding: 2, borderRadius: RADIUS.cell + 3, outlineOffset: -2 },
+  cell: { flex: 1, borderRadius: RADIUS.cell + 3, outlineOffset: -2 },
   smallCell: { borderRadius: RADIUS.cell },
-  today: { padding: 1.5, borderWidth: 2, borderColor: colors.accent },
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.cell },
+  today: { borderWidth: 2, borderColor: colors.accent },
+  // Out of the flow, so that a mark lays out nothing around it.
+  face: {
+    position: 'absolute',
+    inset: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.cell,
+  },
   smallFace: { borderRadius: RADIUS.cell - 3 },
   gap: { backgroundColor: colors.well },
   previewed: { borderWidth: 2, borderColor: colors.text },
-  number: { lineHeight: 18 },
-  smallNumber: { fontSize: 13, lineHeight: 15 },
-  icon: { lineHeight: 15 },
-  smallIcon: { lineHeight: 11 },
-  iconSpace: { height: 15 },
-  smallIconSpace: { height: 11 },
+  number: { lineHeight: 18, marginBottom: 15 },
+  smallNumber: { fontSize: 13, lineHeight: 15, marginBottom: 11 },
+  // The icon moves into the number's margin, so numbers line up with or without one.
+  icon: { lineHeight: 15, marginTop: -15 },
+  smallIcon: { lineHeight: 11, marginTop: -11 },
   dot: { position: 'absolute', top: 5, right: 5, width: 5, height: 5, borderRadius: RADIUS.round },
 }));
