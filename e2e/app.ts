@@ -5,8 +5,8 @@ import { serve } from '../scripts/serve';
 
 export { expect };
 
-/** What Paper and react-native-web say about each other in a browser. */
-const LIBRARY_NOISE = /useNativeDriver|BackHandler is not supported/;
+/** Paper asks for the native animation driver, which a browser lacks. */
+const LIBRARY_NOISE = /useNativeDriver/;
 
 function drive(page, url) {
   const button = (name) => page.getByRole('button', { name, exact: true });

@@ -5,25 +5,29 @@ import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import type { Status } from '../../types/model';
 
-export function QuickFillCard({
-  status,
-  onChange,
-}: {
+interface Props {
   status: Status;
   onChange(status: Status): void;
-}) {
+}
+
+export function QuickFillCard({ status, onChange }: Props) {
   const { compact } = useLayout();
+  const help = (
+    <Text variant="caption" tone="muted" growth="large">
+      Pick a mode, then tap days, drag across them, or tap a weekday name.
+    </Text>
+  );
   return (
     <Card washed dense={compact}>
       <View>
         <Text role="heading" variant="cardTitle" growth="large">
           Quick fill
         </Text>
-        <Text variant="caption" tone="muted" growth="large">
-          Pick a mode, then tap days, drag across them, or tap a weekday name.
-        </Text>
+        {!compact && help}
       </View>
       <StatusButtons name="fill" value={status} onPress={onChange} />
+      {/* On a short screen the help would push the buttons under the tab bar. */}
+      {compact && help}
     </Card>
   );
 }

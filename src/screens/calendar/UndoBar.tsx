@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TapShield } from '../../components/TapShield';
 import { SPACE } from '../../constants/scales';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLaggingState } from '../../hooks/useAppStore';
@@ -30,6 +31,7 @@ export const UndoBar = memo(function UndoBar({ cardsTop, buttonsBottom }: Props)
       <View style={!message && styles.hidden}>
         {(prepared || message !== undefined) && <UndoSnackbar />}
       </View>
+      {message !== undefined && <TapShield />}
     </View>
   );
 });
