@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../constants/scales';
 import { useTheme } from '../hooks/useTheme';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** A small action in a title row, a card's header or a banner. */
-export function PillButton({ label, onPress, icon, filled }: Props) {
+export const PillButton = memo(function PillButton({ label, onPress, icon, filled }: Props) {
   const { accent } = useTheme().hues;
   const color = filled ? accent.onFill : accent.ink;
   return (
@@ -26,7 +27,7 @@ export function PillButton({ label, onPress, icon, filled }: Props) {
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: SIZE.touch, justifyContent: 'center' },

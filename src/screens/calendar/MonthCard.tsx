@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Card } from '../../components/Card';
@@ -33,6 +33,8 @@ export const MonthCard = memo(function MonthCard(props: Props) {
   const layout = useLayout();
   const today = useAppState((state) => state.today);
   const workdays = useSetting('workdays');
+  // The counts follow just after the grid has painted.
+  const countedMonth = useDeferredValue(month);
   const { compact } = layout;
   const width = layout.width - 2 * SPACE.sm;
   // Always the height of six rows, so that the Today card never jumps.
@@ -68,7 +70,7 @@ export const MonthCard = memo(function MonthCard(props: Props) {
           </View>
         </GestureDetector>
       </GridContext>
-      <MonthStrip month={month} />
+      <MonthStrip month={countedMonth} />
     </Card>
   );
 });

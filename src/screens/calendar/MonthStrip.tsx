@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StatusKey } from '../../components/StatusKey';
 import { SPACE } from '../../constants/scales';
@@ -8,7 +9,7 @@ import { useLaggingState } from '../../hooks/useAppStore';
 import { themedStyles } from '../../hooks/useTheme';
 import type { MonthKey } from '../../types/model';
 
-export function MonthStrip({ month }: { month: MonthKey }) {
+export const MonthStrip = memo(function MonthStrip({ month }: { month: MonthKey }) {
   const styles = useStyles();
   const log = useLaggingState((state) => state.log);
   const counts = countStatuses(Object.values(log[month] ?? {}));
@@ -25,7 +26,7 @@ export function MonthStrip({ month }: { month: MonthKey }) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: {
