@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../store/state';
 export function Lifecycle() {
   const actions = useActions();
   const { notifier } = useServices();
-  const painted = useSettled(true);
+  const painted = useSettled();
 
   useEffect(() => {
     if (painted) void actions.enterForeground();

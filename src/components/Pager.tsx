@@ -1,4 +1,11 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../core/numbers';
@@ -21,7 +28,7 @@ const NUDGE = 40;
 const around = (index: number) => [index - 1, index, index + 1];
 
 /**
- * Pages that follow the finger. The two neighbours are drawn, hidden, while the screen is at rest,
+ * Pages that follow the finger. The two neighbours are drawn, hidden, once a page has painted,
  * so a change only has to reveal one.
  */
 export function Pager({
@@ -37,7 +44,8 @@ export function Pager({
   const resting = (origin - index) * width;
   const [offset, slideTo] = useMotion(0);
   const [swipe, setSwipe] = useState<'none' | 'held' | 'released'>('none');
-  const settled = useSettled(index);
+  const drawsAhead = useSettled();
+  const painted = useDeferredValue(index);
   const restedAt = useRef(resting);
 
   useLayoutEffect(() => {
@@ -75,7 +83,7 @@ export function Pager({
 
   const drawn = new Set([
     ...(swipe === 'none' ? [index] : around(index)),
-    ...(settled === undefined ? [] : around(settled)),
+    ...(drawsAhead ? around(painted) : []),
   ]);
   const pages = [...drawn].filter((page) => page >= 0 && page <= lastIndex).sort((a, b) => a - b);
 

@@ -2,14 +2,14 @@ import { startTransition, useEffect, useState } from 'react';
 import { MOTION_MS } from '../constants/scales';
 
 /**
- * Follows a value once the screen has come to rest, in a render that a tap can interrupt.
- * Undefined until the first rest. For drawing ahead what the user may need next.
+ * Turns true shortly after mounting, in a render that a tap can interrupt. For work that should
+ * not hold up the first paint.
  */
-export function useSettled<Value>(value: Value): Value | undefined {
-  const [settled, setSettled] = useState<Value>();
+export function useSettled(): boolean {
+  const [settled, setSettled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(value)), MOTION_MS);
+    const timer = setTimeout(() => startTransition(() => setSettled(true)), MOTION_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, []);
   return settled;
 }

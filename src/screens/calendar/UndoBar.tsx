@@ -21,7 +21,7 @@ interface Props {
 export const UndoBar = memo(function UndoBar({ cardsTop, buttonsBottom }: Props) {
   const { width, height, tabBarHeight } = useLayout();
   const message = useLaggingState((state) => state.undo?.message);
-  const prepared = useSettled(true);
+  const prepared = useSettled();
   useAnnouncement(message);
 
   const fitsBelow = height - tabBarHeight - buttonsBottom >= ROOM_NEEDED;
