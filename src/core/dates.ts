@@ -33,6 +33,10 @@ export function toMoment(date: DateKey, time = '12:00'): Date {
 
 export const weekdayOf = (date: DateKey) => toMoment(date).getDay();
 
+/** 0 for the first day of the date's week, 6 for the last. */
+export const placeInWeek = (date: DateKey, firstDay: number) =>
+  (weekdayOf(date) - firstDay + 7) % 7;
+
 export const shiftDate = (date: DateKey, days: number) => toDateKey(addDays(toMoment(date), days));
 
 export const lengthOf = ({ start, end }: DateRange) =>

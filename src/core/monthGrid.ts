@@ -1,10 +1,10 @@
 import type { DateKey, MonthKey } from '../types/model';
-import { daysOfMonth, makeDate, monthNumberOf, weekdayOf, yearOf } from './dates';
+import { daysOfMonth, makeDate, monthNumberOf, placeInWeek, yearOf } from './dates';
 import { clamp } from './numbers';
 
 /** How many empty cells stand before the 1st. */
 export const leadingBlanks = (month: MonthKey, firstDay: number) =>
-  (weekdayOf(`${month}-01`) - firstDay + 7) % 7;
+  placeInWeek(`${month}-01`, firstDay);
 
 /** The day nearest to a point, given as fractions of the grid's width and height. */
 export function dateAtPoint(month: MonthKey, firstDay: number, x: number, y: number): DateKey {

@@ -2,7 +2,15 @@ import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { FIRST_DATE, LAST_DATE, MAX_RANGE_DAYS } from '../constants/limits';
 import type { DateKey, DateRange, MonthKey } from '../types/model';
-import { lengthOf, monthAt, monthIndex, shiftDate, toDateKey, toMoment, weekdayOf } from './dates';
+import {
+  lengthOf,
+  monthAt,
+  monthIndex,
+  placeInWeek,
+  shiftDate,
+  toDateKey,
+  toMoment,
+} from './dates';
 
 const MONTHS_IN = { month: 1, quarter: 3, year: 12 } as const;
 
@@ -35,7 +43,7 @@ export function monthsFrom(month: MonthKey, count = 1): DateRange {
 export function rangeOfPeriod(period: Period, today: DateKey, firstDay: number): DateRange {
   if (period.unit === 'custom') return period.range;
   if (period.unit === 'week') {
-    const start = shiftDate(today, period.offset * 7 - ((weekdayOf(today) - firstDay + 7) % 7));
+    const start = shiftDate(today, period.offset * 7 - placeInWeek(today, firstDay));
     return { start, end: shiftDate(start, 6) };
   }
   const size = MONTHS_IN[period.unit];

@@ -7,7 +7,7 @@ import type { Notifier, ReminderResponse } from '../types/services';
 import type { EntryActions } from './entryActions';
 import type { Persistence } from './persistence';
 import { createQueue, pause, succeeds } from './queue';
-import { areSettingsKnown, type StateStore } from './state';
+import { areSettingsKnown, isMonthUnreadable, type StateStore } from './state';
 
 interface Parts {
   state: StateStore;
@@ -74,11 +74,12 @@ export function createReminders({ state, notifier, persistence, markDays, update
     },
 
     async answer({ day, status }: ReminderResponse) {
-      const key = keyOfMonth(monthOf(day));
-      await persistence.load([key]);
-      const { log, unreadable } = state.getState();
+      const month = monthOf(day);
+      await persistence.load([keyOfMonth(month)]);
+      const current = state.getState();
       // A button never overwrites, so a day that cannot be checked is left alone.
-      if (status && !entryOn(log, day) && !unreadable.includes(key)) markDays([day], status);
+      const isUnmarked = !entryOn(current.log, day) && !isMonthUnreadable(current, month);
+      if (status && isUnmarked) markDays([day], status);
       state.setState({ openedReminder: { day } });
     },
 

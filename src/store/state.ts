@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 import { toDateKey } from '../core/dates';
 import { isEmpty } from '../core/log';
-import { describeRecords, SETTINGS_KEY } from '../core/records';
+import { describeRecords, keyOfMonth, SETTINGS_KEY } from '../core/records';
 import { DEFAULT_SETTINGS } from '../core/settings';
-import type { DateKey, Log, Settings, Status, UndoAction } from '../types/model';
+import type { DateKey, Log, MonthKey, Settings, Status, UndoAction } from '../types/model';
 
 export interface AppState {
   /** The settings and the months around today have been read, or have failed to. */
@@ -56,6 +56,10 @@ export const createState = (): StateStore =>
 /** Names what could not be read, or is empty when everything could. */
 export const describeUnreadable = ({ history, unreadable }: AppState) =>
   history === 'failed' ? 'your saved days' : describeRecords(unreadable);
+
+/** In such a month, a day only looks unmarked. */
+export const isMonthUnreadable = ({ unreadable }: AppState, month: MonthKey) =>
+  unreadable.includes(keyOfMonth(month));
 
 /** True only once it is certain: an unread month may hold entries. */
 export const hasNoEntries = (state: AppState) =>

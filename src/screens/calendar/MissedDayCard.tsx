@@ -9,9 +9,9 @@ import { SIZE, SPACE } from '../../constants/scales';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { monthOf } from '../../core/dates';
 import { latestMissedDay } from '../../core/missedDay';
-import { keyOfMonth } from '../../core/records';
 import { capitalize, formatRelativeDay, formatWeekdayAndDay } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
+import { isMonthUnreadable } from '../../store/state';
 import type { DateKey } from '../../types/model';
 
 /** Offers the day of a reminder that was opened late, or else the latest missed workday. */
@@ -24,8 +24,7 @@ export const MissedDayCard = memo(function MissedDayCard({
   const today = useAppState((state) => state.today);
   const day = useAppState((state) => {
     const missed = remindedDay ?? latestMissedDay(state.log, state.today, state.settings.workdays);
-    // In a month that could not be read, a day only looks unmarked.
-    return missed && !state.unreadable.includes(keyOfMonth(monthOf(missed))) ? missed : undefined;
+    return missed && !isMonthUnreadable(state, monthOf(missed)) ? missed : undefined;
   });
   if (!day) return null;
 

@@ -5,10 +5,10 @@ import { FONT, RADIUS, SPACE } from '../../constants/scales';
 import { daysOfMonth, monthOf } from '../../core/dates';
 import { countStatuses } from '../../core/entries';
 import { leadingBlanks } from '../../core/monthGrid';
-import { keyOfMonth } from '../../core/records';
 import { counted, formatMonth, monthName } from '../../core/wording';
 import { useAppState, useSetting } from '../../hooks/useAppStore';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { isMonthUnreadable } from '../../store/state';
 import type { MonthKey } from '../../types/model';
 
 /** A rounded square in a grid of 14-unit cells. */
@@ -29,7 +29,7 @@ export function MiniMonth({
   const today = useAppState((state) => state.today);
   const entries = useAppState((state) => state.log[month]) ?? {};
   const unreadable = useAppState(
-    (state) => state.history === 'failed' || state.unreadable.includes(keyOfMonth(month)),
+    (state) => state.history === 'failed' || isMonthUnreadable(state, month),
   );
   const blanks = leadingBlanks(month, useSetting('firstDayOfWeek'));
   const caption = unreadable
