@@ -5,6 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../constants/scales';
+import { useLayout } from '../../hooks/useLayout';
 import type { HueName } from '../../types/theme';
 
 interface Props {
@@ -18,6 +19,9 @@ interface Props {
   caption?: string;
 }
 
+/** Below this card width, "weekdays" would touch the figure's edge. */
+const NARROW = 320;
+
 export const Figure = memo(function Figure({
   testID,
   icon,
@@ -28,6 +32,7 @@ export const Figure = memo(function Figure({
   unit,
   caption,
 }: Props) {
+  const narrow = useLayout().width < NARROW;
   return (
     <Card
       dense
@@ -35,9 +40,9 @@ export const Figure = memo(function Figure({
       accessible
       role="group"
       aria-label={`${spokenLabel}: ${value} ${unit}${caption ? `. ${caption}` : ''}`}
-      style={styles.card}
+      style={[styles.card, narrow && styles.narrowCard]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, narrow && styles.narrowRow]}>
         <IconCircle icon={icon} hue={hue} />
         <View style={styles.words}>
           <Text variant="caption" tone="muted" growth="large">
@@ -60,5 +65,7 @@ export const Figure = memo(function Figure({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '45%', gap: SPACE.xs, paddingLeft: 10, paddingRight: 0 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
+  narrowCard: { paddingLeft: 6 },
+  narrowRow: { columnGap: 6 },
   words: { flexShrink: 1 },
 });
