@@ -4,16 +4,34 @@ const globals = require('globals');
 
 // Each layer may import only the ones after it.
 const LAYERS = [
+  'shell',
   'navigation',
   'screens',
   'components',
   'hooks',
+  'theme',
   'store',
+  'storage',
   'core',
   'constants',
   'types',
 ];
 const folder = (name) => `./src/${name}`;
+
+const layerZones = LAYERS.flatMap((layer, index) =>
+  [...LAYERS.slice(0, index), 'services'].map((above) => ({
+    target: folder(layer),
+    from: folder(above),
+    // Stored settings name their colours, so the rules may know which there are.
+    except: above === 'theme' ? ['./palette.ts'] : [],
+  })),
+);
+
+const refuseImports = (files, regex, message) => ({
+  files,
+  ignores: ['**/*.test.*'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+});
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'test-results'] },
@@ -27,25 +45,32 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...LAYERS.map((layer, index) => ({
-              target: folder(layer),
-              from: [...LAYERS.slice(0, index), 'services'].map(folder),
-            })),
+            ...layerZones,
             { target: './src', from: ['./dev', './test', './e2e', './bench'] },
           ],
         },
       ],
     },
   },
+  refuseImports(
+    ['src/{core,constants,storage}/**'],
+    '^(?!\\.|date-fns/)',
+    'The rules and storage know no React, zustand or device library.',
+  ),
+  refuseImports(
+    ['src/components/**'],
+    '/(store|storage)/|useAppStore|zustand|@react-navigation',
+    'A component takes props. Parts that need the store or the navigator go in screens/shared.',
+  ),
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
-    ignores: ['src/constants/palette.ts', '**/*.test.*'],
+    ignores: ['src/theme/palette.ts', '**/*.test.*'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Literal[value=/^#[0-9a-f]{3,8}$|rgba?\\(/i]',
-          message: 'Colours live in src/constants/palette.ts.',
+          message: 'Colours live in src/theme/palette.ts.',
         },
       ],
     },

@@ -17,7 +17,10 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
-      testMatch: ['<rootDir>/src/(core|store)/**/*.test.ts', '<rootDir>/test/*.test.ts'],
+      testMatch: [
+        '<rootDir>/src/(core|storage|store|theme)/**/*.test.ts',
+        '<rootDir>/test/*.test.ts',
+      ],
     },
     wholeApp('ios'),
     wholeApp('android'),

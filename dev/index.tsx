@@ -1,5 +1,6 @@
 // The browser preview: the real app, with stand-ins for what a browser lacks.
 import { registerRootComponent } from 'expo';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { createAppStore } from '../src/store/appStore';
 import { Preview } from './preview/Preview';
@@ -14,4 +15,8 @@ enableScreens();
 
 const store = createAppStore({ storage, notifier, files, device, DateTimeInput });
 
-registerRootComponent(() => <Preview store={store} />);
+registerRootComponent(() => (
+  <SafeAreaProvider>
+    <Preview store={store} />
+  </SafeAreaProvider>
+));

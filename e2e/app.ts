@@ -1,5 +1,5 @@
+import { expect, test as base } from '@playwright/test';
 import path from 'node:path';
-import { test as base, expect } from '@playwright/test';
 import { recordsFor } from '../dev/sampleData';
 import { serve } from '../scripts/serve';
 

@@ -3,14 +3,15 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
+import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { Lifecycle } from './components/Lifecycle';
-import { ThemeProvider } from './components/ThemeProvider';
-import { FONT } from './constants/scales';
-import { AppStoreContext } from './hooks/useAppStore';
+import { AppStoreContext, useServices, useSetting } from './hooks/useAppStore';
 import { RootNavigator } from './navigation/RootNavigator';
+import { Lifecycle } from './shell/Lifecycle';
 import type { AppStore } from './store/appStore';
+import { FONT } from './theme/scales';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 const FONTS = {
   [FONT.regular]: Inter_400Regular,
@@ -18,6 +19,19 @@ const FONTS = {
   [FONT.bold]: Inter_700Bold,
   Ionicons,
 };
+
+function ChosenTheme({ children }: PropsWithChildren) {
+  return (
+    <ThemeProvider
+      mode={useSetting('themeMode')}
+      accent={useSetting('accent')}
+      statusColors={useSetting('statusColors')}
+      device={useServices().device}
+    >
+      {children}
+    </ThemeProvider>
+  );
+}
 
 /** The whole app. Its entry point supplies the store and the safe area. */
 export function App({ store }: { store: AppStore }) {
@@ -29,9 +43,9 @@ export function App({ store }: { store: AppStore }) {
   return (
     <AppStoreContext value={store}>
       <GestureHandlerRootView>
-        <ThemeProvider>
+        <ChosenTheme>
           <RootNavigator />
-        </ThemeProvider>
+        </ChosenTheme>
       </GestureHandlerRootView>
       <Lifecycle />
     </AppStoreContext>

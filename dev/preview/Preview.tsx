@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import type { AppStore } from '../../src/store/appStore';
 import { Panel } from './Panel';
@@ -8,13 +12,13 @@ import { styles } from './styles';
 import { SystemLayer } from './SystemLayer';
 
 const PHONE = { width: 390, height: 844 };
-const PHONE_INSETS = { top: 24, bottom: 16, left: 0, right: 0 };
-const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+const PHONE_INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 /** Anything narrower is a phone or an upright tablet, and gets the whole window. */
 const WIDE_WINDOW = 900;
 
 export function Preview({ store }: { store: AppStore }) {
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const framed = window.width >= WIDE_WINDOW;
   const width = framed ? PHONE.width : window.width;
   const height = framed ? Math.min(PHONE.height, window.height - 40) : window.height;
@@ -24,7 +28,7 @@ export function Preview({ store }: { store: AppStore }) {
     <div style={{ ...styles.desk, ...(framed && styles.framedDesk) }}>
       <main style={{ ...styles.screen, ...(framed && styles.phone), width, height }}>
         <SafeAreaFrameContext value={frame}>
-          <SafeAreaInsetsContext value={framed ? PHONE_INSETS : NO_INSETS}>
+          <SafeAreaInsetsContext value={framed ? PHONE_INSETS : insets}>
             <App store={store} />
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>

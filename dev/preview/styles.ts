@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
-import { RADIUS, SIZE, SPACE } from '../../src/constants/scales';
 import { DEFAULT_SETTINGS } from '../../src/core/settings';
-import { buildTheme } from '../../src/core/theme';
+import { buildTheme } from '../../src/theme/buildTheme';
+import { RADIUS, SIZE, SPACE } from '../../src/theme/scales';
 
 // The preview's own parts keep one look, so that they are not taken for the app's.
 const { colors, hues } = buildTheme(false, DEFAULT_SETTINGS.accent, DEFAULT_SETTINGS.statusColors);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { FIRST_DATE, LAST_DATE } from '../../src/constants/limits';
-import { FONT, SIZE } from '../../src/constants/scales';
 import { isRealDate, isSupportedDate } from '../../src/core/dates';
-import { useTheme } from '../../src/hooks/useTheme';
+import { FONT, SIZE } from '../../src/theme/scales';
+import { useTheme } from '../../src/theme/useTheme';
 import type { DateTimeInputProps } from '../../src/types/services';
 
 /** The browser's own picker. Like a phone's, it reports only whole values. */

@@ -30,7 +30,8 @@ export function editEntry(
   });
 }
 
-export const saySame = (a: DayEntry, b: DayEntry) => a.status === b.status && a.note === b.note;
+export const hasSameContent = (a: DayEntry, b: DayEntry) =>
+  a.status === b.status && a.note === b.note;
 
 /**
  * Joins a stored entry with one made while its month could not be read. The user never saw the

@@ -1,4 +1,4 @@
-import { nameOfPeriod, rangeError, rangeOfPeriod, stepPeriod } from './periods';
+import { asNamedPeriod, rangeError, rangeOfPeriod, stepPeriod } from './periods';
 import { formatRange, formatTime } from './wording';
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
 
 test('a period has a name only while the name is true', () => {
   const last = stepPeriod({ unit: 'month', offset: 0 }, -1);
-  expect([nameOfPeriod(last), nameOfPeriod(stepPeriod(last, -1))]).toEqual([
+  expect([asNamedPeriod(last).name, asNamedPeriod(stepPeriod(last, -1))]).toEqual([
     'Last month',
     undefined,
   ]);

@@ -26,14 +26,11 @@ export const NAMED_PERIODS = [
   { name: 'This year', unit: 'year', offset: 0 },
 ] as const;
 
-export const CUSTOM_PERIOD = 'Custom';
+export type NamedPeriod = (typeof NAMED_PERIODS)[number];
 
-/** Undefined once the arrows have stepped away from every named period. */
-export function nameOfPeriod(period: Period): string | undefined {
-  if (period.unit === 'custom') return CUSTOM_PERIOD;
-  return NAMED_PERIODS.find(({ unit, offset }) => unit === period.unit && offset === period.offset)
-    ?.name;
-}
+/** Undefined for a custom period, and once the arrows have stepped away from every named one. */
+export const asNamedPeriod = (period: Period) =>
+  NAMED_PERIODS.find(({ unit, offset }) => period.unit === unit && period.offset === offset);
 
 export function monthsFrom(month: MonthKey, count = 1): DateRange {
   const start = `${month}-01`;

@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from '../constants/limits';
-import { ACCENTS, SWATCHES } from '../constants/palette';
 import { STATUSES } from '../constants/statuses';
+import { ACCENTS, SWATCHES } from '../theme/palette';
 import type { Settings, Status } from '../types/model';
 import { isObject } from './json';
 

@@ -2,7 +2,7 @@ import { STATUS_INFO, STATUSES } from '../constants/statuses';
 import type { DateKey, DateRange, DayEntry, MonthKey, Status, StatusCounts } from '../types/model';
 import { dayNumberOf, monthNumberOf, monthOf, shiftDate, weekdayOf, yearOf } from './dates';
 
-export const MONTH_NAMES =
+const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

@@ -1,5 +1,5 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACE } from '../constants/scales';
+import { SIZE, SPACE } from '../theme/scales';
 
 /** Below this the calendar, the Today card and the snackbar do not fit at full size. */
 const SHORT_SCREEN = 730;

@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { MOTION_MS } from '../constants/scales';
+import { MOTION_MS } from '../theme/scales';
 
 /**
  * Turns true shortly after mounting, in a render that a tap can interrupt. For work that should

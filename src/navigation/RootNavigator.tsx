@@ -1,10 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo, type PropsWithChildren } from 'react';
-import { ScreenLayer } from '../components/ScreenLayer';
 import { useAppState, useServices } from '../hooks/useAppStore';
-import { ReduceMotionContext } from '../hooks/useMotion';
-import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { DaySheet } from '../screens/day/DaySheet';
 import { ExportScreen } from '../screens/export/ExportScreen';
@@ -14,7 +11,10 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { TargetSheet } from '../screens/target/TargetSheet';
 import { YearScreen } from '../screens/year/YearScreen';
 import { areSettingsKnown } from '../store/state';
+import { ReduceMotionContext } from '../theme/useMotion';
+import { useTheme } from '../theme/useTheme';
 import type { StackRoutes } from '../types/routes';
+import { ScreenLayer } from './ScreenLayer';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -2,17 +2,17 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
-import { RADIUS, SIZE } from '../constants/scales';
+import { Icon } from '../components/basics/Icon';
+import { Text } from '../components/basics/Text';
+import { Tappable } from '../components/controls/Tappable';
 import { useLayout } from '../hooks/useLayout';
-import { themedStyles, useTheme } from '../hooks/useTheme';
+import { RADIUS, SIZE } from '../theme/scales';
+import { themedStyles, useTheme } from '../theme/useTheme';
 
 const TABS = [
-  { name: 'Calendar', icon: 'calendar' },
-  { name: 'Summary', icon: 'pie-chart' },
-  { name: 'Settings', icon: 'settings' },
+  { route: 'Calendar', label: 'Calendar', icon: 'calendar', testID: 'tab-calendar' },
+  { route: 'Summary', label: 'Summary', icon: 'pie-chart', testID: 'tab-summary' },
+  { route: 'Settings', label: 'Settings', icon: 'settings', testID: 'tab-settings' },
 ] as const;
 
 // Blurring is slow on Android.
@@ -34,17 +34,17 @@ export const TabBar = memo(function TabBar({ openTab, navigation }: Props) {
       )}
       <View style={[StyleSheet.absoluteFill, styles.surface]} />
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon }) => {
-          const open = name === openTab;
+        {TABS.map(({ route, label, icon, testID }) => {
+          const open = route === openTab;
           return (
             <Tappable
-              key={name}
-              testID={`tab-${name.toLowerCase()}`}
+              key={route}
+              testID={testID}
               // VoiceOver has no trait for the tab role, and would read plain text.
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
-              aria-label={name}
+              aria-label={label}
               aria-selected={open}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(route)}
               style={styles.tab}
             >
               <View collapsable={false} style={[styles.tile, open && styles.openTile]}>
@@ -55,7 +55,7 @@ export const TabBar = memo(function TabBar({ openTab, navigation }: Props) {
                 />
               </View>
               <Text variant="tab" growth="large" tone={open ? 'accent' : 'muted'}>
-                {name}
+                {label}
               </Text>
             </Tappable>
           );

@@ -1,13 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
+import { Text } from '../components/basics/Text';
+import { Tappable } from '../components/controls/Tappable';
 import { FIRST_DATE, LAST_DATE } from '../constants/limits';
-import { SIZE } from '../constants/scales';
 import { toDateKey, toMoment, toTimeKey } from '../core/dates';
 import { formatDate, formatTime } from '../core/wording';
 import { useServices } from '../hooks/useAppStore';
-import { useTheme } from '../hooks/useTheme';
+import { SIZE } from '../theme/scales';
+import { useTheme } from '../theme/useTheme';
 import type { DateTimeInputProps } from '../types/services';
 
 /** A time is shown on a day without a clock change, where every minute exists. */

@@ -1,7 +1,7 @@
 import { UNDO_MS } from '../constants/limits';
 import { STATUS_INFO } from '../constants/statuses';
 import { daysOfMonth, monthOf } from '../core/dates';
-import { editEntry, saySame } from '../core/entries';
+import { editEntry, hasSameContent } from '../core/entries';
 import { applyChanges, changesFor, entryOn } from '../core/log';
 import { keyOfMonth } from '../core/records';
 import { capitalize, counted, formatRelativeDay } from '../core/wording';
@@ -69,7 +69,7 @@ export function createEntryActions(state: StateStore, persistence: Persistence, 
     saveDay(date: DateKey, status: Status, note: string) {
       const existing = entryAt(date);
       const entry = editEntry(existing, { date, status, note }, new Date().toISOString());
-      if (existing && saySame(existing, entry)) return;
+      if (existing && hasSameContent(existing, entry)) return;
       const noteOnly = `Note ${entry.note ? 'saved' : 'removed'} for ${nameOf(date)}`;
       change(
         { [date]: entry },

@@ -46,7 +46,7 @@ export interface UnknownWord {
 }
 
 /** What a file holds, read under the user's choices. */
-export interface Reading {
+export interface ParsedImport {
   format: ExportOptions['format'];
   rows: ImportRow[];
   skippedCount: number;
@@ -83,5 +83,5 @@ export interface ImportPlan {
   tooLarge: boolean;
 }
 
-export type ImportDetails = Pick<Reading, 'format' | 'skipped' | 'skippedCount'> &
+export type ImportDetails = Pick<ParsedImport, 'format' | 'skipped' | 'skippedCount'> &
   Pick<ImportPlan, 'conflicts'>;

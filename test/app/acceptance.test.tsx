@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { SURFACES, SWATCHES } from '../../src/constants/palette';
+import { SURFACES, SWATCHES } from '../../src/theme/palette';
 import { days, entry } from '../entries';
 import { createPhone } from '../fakePhone';
 import { phoneWith } from '../runStore';

@@ -1,7 +1,6 @@
 import type { DateKey } from '../../types/model';
 import type { DateOrder } from '../../types/transfer';
 import { makeDate } from '../dates';
-import { MONTH_NAMES } from '../wording';
 
 /** A cell that is written like a date. It may still name a day that does not exist. */
 export interface SpelledDate extends Record<DateOrder, DateKey> {
@@ -10,6 +9,11 @@ export interface SpelledDate extends Record<DateOrder, DateKey> {
 }
 
 const LONGEST = 48;
+/** As files spell them, whatever the screens call them. */
+const MONTH_WORDS =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/;
 /** Any local time, or midnight UTC. Another zoned time could fall on either of two days. */
 const TIME = /(t00:00(:00(\.0+)?)?z|(t|,?\s+)\d\d?:\d\d(:\d\d(\.\d+)?)?(\s*[ap]m)?)$/;
@@ -31,7 +35,7 @@ const certain = (date: DateKey, proves?: DateOrder) => ({
 });
 
 function withMonthName(year?: string, name = '', day?: string): SpelledDate | undefined {
-  const month = MONTH_NAMES.findIndex((full) => full.toLowerCase().startsWith(name)) + 1;
+  const month = MONTH_WORDS.findIndex((word) => word.startsWith(name)) + 1;
   return month > 0 ? certain(toDate(year, month, day)) : undefined;
 }
 

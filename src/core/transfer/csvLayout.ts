@@ -1,8 +1,8 @@
 // Works out a CSV's separator and header from its first rows.
+import { best } from '../numbers';
 import { findColumns, isStatusCell, namesIn, type ColumnGuess } from './csvColumns';
 import { isDateCell } from './csvDates';
 import { csvRows, type CsvRow } from './csvRows';
-import { best } from '../numbers';
 
 export interface CsvLayout extends ColumnGuess {
   separator: string;

@@ -1,7 +1,7 @@
 import { MAX_LOG_BYTES } from '../../constants/limits';
 import type { DateKey, DayEntry, Log } from '../../types/model';
 import type { Conflict, ImportMode, ImportPlan, ImportRow, Work } from '../../types/transfer';
-import { editEntry, saySame } from '../entries';
+import { editEntry, hasSameContent } from '../entries';
 import { allEntries, applyChanges, entryOn } from '../log';
 import { monthText } from '../records';
 import { counted } from '../wording';
@@ -32,7 +32,7 @@ export function* planImport(
     if (index % ROWS_PER_STEP === 0) yield index / rows.length / 2;
     const before = entryOn(from, row.date);
     const after = editEntry(before, row, row.updatedAt ?? now);
-    if (before && saySame(before, after)) continue;
+    if (before && hasSameContent(before, after)) continue;
     if (before) conflicts.push({ before, after });
     changes[row.date] = row.createdAt ? { ...after, createdAt: row.createdAt } : after;
   }

@@ -1,5 +1,6 @@
-import type { ImportChoices, Reading, Work } from '../../types/transfer';
+import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { isRealDate } from '../dates';
+import { readStatusCell } from './csvColumns';
 import {
   isDateCell,
   provenOrder,
@@ -7,7 +8,6 @@ import {
   withDoubtfulYear,
   type SpelledDate,
 } from './csvDates';
-import { readStatusCell } from './csvColumns';
 import { findLayout, type CsvLayout } from './csvLayout';
 import { csvRows, type CsvRow } from './csvRows';
 import { unguard } from './formulaGuard';
@@ -45,12 +45,12 @@ const holdsRows = (cell: string, separator: string) =>
 
 function whyNoDate(cell: string): string {
   if (!cell) return 'It has no date';
-  // Spreadsheets count such numbers from different days, so reading one would be a guess.
+  // Spreadsheets count such numbers from different days, so parsed one would be a guess.
   if (/^\d{5}$/.test(cell)) return `${cell} is a number; format the column as dates`;
   return `${quoted(cell)} can't be read as a date such as 2026-03-02`;
 }
 
-export function* readCsv(source: string, choices: ImportChoices): Work<Reading> {
+export function* readCsv(source: string, choices: ImportChoices): Work<ParsedImport> {
   const text = source.replace(/\r\n?/g, '\n');
   const layout = findLayout(text);
   const columns = choices.columns ?? layout.columns;
@@ -72,7 +72,7 @@ export function* readCsv(source: string, choices: ImportChoices): Work<Reading> 
       ? columns.note
       : undefined;
   const collector = createRowCollector('csv', choices);
-  const found: Partial<Reading> = { columnQuestion };
+  const found: Partial<ParsedImport> = { columnQuestion };
   const dated: DatedRow[] = [];
   let count = 0;
 

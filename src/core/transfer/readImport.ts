@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../constants/limits';
 import type { ReadableFile } from '../../types/services';
-import type { ImportChoices, Reading, Work } from '../../types/transfer';
+import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { Refusal, refuse, UNREADABLE_FILE } from '../refusal';
 import { APP_ID } from './exportFile';
 import { readCsv } from './readCsv';
@@ -33,12 +33,12 @@ export async function textOfFile(file: ReadableFile): Promise<string> {
 }
 
 /** The content decides the format; the file's name is never asked. */
-export function* readImport(source: string, choices: ImportChoices): Work<Reading> {
+export function* readImport(source: string, choices: ImportChoices): Work<ParsedImport> {
   const text = source.replace(/^\uFEFF/, '');
   if (!text.trim()) return unreadable('csv', 'It is empty.');
   if (JSON_START.test(text)) return yield* readJson(text, choices);
-  const reading = yield* readCsv(text, choices);
-  return reading.problem && text.includes(`"${APP_ID}"`)
+  const parsed = yield* readCsv(text, choices);
+  return parsed.problem && text.includes(`"${APP_ID}"`)
     ? unreadable('json', 'It is a JSON export with other text around it. Remove that text.')
-    : reading;
+    : parsed;
 }

@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from '../../constants/limits';
 import type { Settings } from '../../types/model';
-import type { ImportChoices, Reading, Work } from '../../types/transfer';
+import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { isStatus, isTimestamp } from '../entries';
 import { isObject, parseJson } from '../json';
 import { validSettings } from '../settings';
@@ -18,7 +18,7 @@ function portableSettings(source: unknown): Partial<Settings> | undefined {
 
 const timestamp = (value: unknown) => (isTimestamp(value) ? value : undefined);
 
-export function* readJson(text: string, choices: ImportChoices): Work<Reading> {
+export function* readJson(text: string, choices: ImportChoices): Work<ParsedImport> {
   const parsed = parseJson(text);
   const file = Array.isArray(parsed) ? { entries: parsed } : parsed;
   if (!isObject(file))

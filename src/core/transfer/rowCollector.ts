@@ -3,7 +3,7 @@ import type { DateKey, Status } from '../../types/model';
 import type {
   ImportChoices,
   ImportRow,
-  Reading,
+  ParsedImport,
   SkippedRow,
   UnknownWord,
 } from '../../types/transfer';
@@ -23,16 +23,16 @@ export function quoted(text: string): string {
   return `“${start}${start === text ? '' : '…'}”`;
 }
 
-export const rowName = (format: Reading['format'], line: number) =>
+export const rowName = (format: ParsedImport['format'], line: number) =>
   `${format === 'csv' ? 'Line' : 'Entry'} ${line}`;
 
-export const unreadable = (format: Reading['format'], problem: string): Reading => ({
+export const unreadable = (format: ParsedImport['format'], problem: string): ParsedImport => ({
   ...createRowCollector(format, {}).finish(),
   problem,
 });
 
 /** The validation that CSV and JSON rows share. */
-export function createRowCollector(format: Reading['format'], { words }: ImportChoices) {
+export function createRowCollector(format: ParsedImport['format'], { words }: ImportChoices) {
   const rows = new Map<DateKey, ImportRow>();
   const unknownWords = new Map<string, UnknownWord>();
   const skipped: SkippedRow[] = [];
@@ -69,7 +69,7 @@ export function createRowCollector(format: Reading['format'], { words }: ImportC
     rows.set(date, { ...row, status, note: row.note && (cleanNote(row.note) ?? '') });
   }
 
-  function finish(): Reading {
+  function finish(): ParsedImport {
     const kept = [...rows.values()];
     const long = kept.filter(({ note = '' }) => note.length > MAX_NOTE_LENGTH);
     for (const row of long) row.note = shortenNote(row.note ?? '');

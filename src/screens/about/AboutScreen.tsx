@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { expo } from '../../../app.json';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { ModalScreen } from '../../components/Screen';
-import { StatusTiles } from '../../components/StatusTiles';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import { Emblem } from '../../components/basics/Emblem';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { SPACE } from '../../theme/scales';
+import { ModalScreen } from '../shared/ModalScreen';
 
 export function AboutScreen() {
   return (
     <ModalScreen title="About">
       <Card washed style={styles.hero}>
-        <StatusTiles size={150} />
+        <Emblem size={150} />
         <View>
           <Text variant="display" centered>
             {expo.name}

@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PillButton } from '../../components/PillButton';
-import { TabScreen } from '../../components/Screen';
-import { TargetCard } from '../../components/TargetCard';
+import { PillButton } from '../../components/controls/PillButton';
 import { monthsFrom } from '../../core/periods';
 import { useLayout } from '../../hooks/useLayout';
+import { TabScreen } from '../shared/TabScreen';
+import { TargetCard } from '../shared/TargetCard';
 import { MissedDayCard } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
 import { QuickFillCard } from './QuickFillCard';

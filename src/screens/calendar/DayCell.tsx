@@ -1,16 +1,16 @@
 import { createContext, memo, useContext, useEffect, useState } from 'react';
 import { Animated, View, type ViewProps } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { RADIUS } from '../../constants/scales';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Tappable } from '../../components/controls/Tappable';
 import { STATUS_INFO } from '../../constants/statuses';
 import { dayNumberOf, weekdayOf } from '../../core/dates';
 import { entryOn } from '../../core/log';
 import { spokenDay } from '../../core/wording';
 import { useAppState } from '../../hooks/useAppStore';
-import { useMotion } from '../../hooks/useMotion';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { RADIUS } from '../../theme/scales';
+import { useMotion } from '../../theme/useMotion';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { DateKey, Status } from '../../types/model';
 
 interface Grid {

@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { Tappable } from '../../components/Tappable';
-import { TapShield } from '../../components/TapShield';
-import { Text } from '../../components/Text';
-import { SIZE, SPACE } from '../../constants/scales';
+import { IconCircle } from '../../components/basics/IconCircle';
+import { Text } from '../../components/basics/Text';
+import { Tappable } from '../../components/controls/Tappable';
+import { TapShield } from '../../components/gestures/TapShield';
+import { Card } from '../../components/layout/Card';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { monthOf } from '../../core/dates';
 import { latestMissedDay } from '../../core/missedDay';
 import { capitalize, formatRelativeDay, formatWeekdayAndDay } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { isMonthUnreadable } from '../../store/state';
+import { SIZE, SPACE } from '../../theme/scales';
 import type { DateKey } from '../../types/model';
 
 /** Offers the day of a reminder that was opened late, or else the latest missed workday. */

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { PillButton } from '../../components/PillButton';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { SIZE, SPACE } from '../../constants/scales';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { IconButton } from '../../components/controls/IconButton';
+import { PillButton } from '../../components/controls/PillButton';
+import { Tappable } from '../../components/controls/Tappable';
 import { LAST_MONTH_INDEX, monthIndex, shiftMonth, yearOf } from '../../core/dates';
 import { formatMonth } from '../../core/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
-import { useTheme } from '../../hooks/useTheme';
+import { SIZE, SPACE } from '../../theme/scales';
+import { useTheme } from '../../theme/useTheme';
 import type { MonthKey } from '../../types/model';
 
 interface Props {

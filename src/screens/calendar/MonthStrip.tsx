@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { StatusKey } from '../../components/StatusKey';
-import { SPACE } from '../../constants/scales';
+import { StatusKey } from '../../components/charts/StatusKey';
 import { STATUSES } from '../../constants/statuses';
 import { countStatuses } from '../../core/entries';
 import { formatMonth, spokenCounts } from '../../core/wording';
 import { useLaggingState } from '../../hooks/useAppStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { SPACE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 import type { MonthKey } from '../../types/model';
 
 export const MonthStrip = memo(function MonthStrip({ month }: { month: MonthKey }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { StatusButtons } from '../../components/StatusButtons';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { StatusButtons } from '../../components/controls/StatusButtons';
+import { Card } from '../../components/layout/Card';
 import { useLayout } from '../../hooks/useLayout';
 import type { Status } from '../../types/model';
 

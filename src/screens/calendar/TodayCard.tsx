@@ -1,16 +1,16 @@
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { StatusButtons } from '../../components/StatusButtons';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { StatusButtons } from '../../components/controls/StatusButtons';
+import { Card } from '../../components/layout/Card';
 import { entryOn } from '../../core/log';
 import { formatWeekdayAndDay } from '../../core/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { themedStyles } from '../../hooks/useTheme';
 import { hasNoEntries } from '../../store/state';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 import type { Status } from '../../types/model';
 import type { ToggleDay } from './useToggleDay';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TapShield } from '../../components/TapShield';
-import { SPACE } from '../../constants/scales';
+import { TapShield } from '../../components/gestures/TapShield';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLaggingState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useSettled } from '../../hooks/useSettled';
+import { SPACE } from '../../theme/scales';
 import { UndoSnackbar } from './UndoSnackbar';
 
 /** The snackbar with two lines of its largest text, and its margin. */

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Snackbar } from 'react-native-paper';
-import { Text } from '../../components/Text';
-import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
 import { useActions, useLaggingState } from '../../hooks/useAppStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 
 function Message() {
   const styles = useStyles();

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { RADIUS, SIZE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Tappable } from '../../components/controls/Tappable';
 import { weekOrder } from '../../core/dates';
 import { weekdayName } from '../../core/wording';
 import { useActions, useSetting } from '../../hooks/useAppStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { RADIUS, SIZE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 import type { MonthKey, Status } from '../../types/model';
 
 /** The weekday names. Given Quick fill's status and month, each is a button that fills its column. */

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { createPan } from '../../components/pan';
+import { createPan } from '../../components/gestures/pan';
 import { workdaysOf } from '../../core/dates';
 import { dateAtPoint } from '../../core/monthGrid';
 import { useActions, useSetting } from '../../hooks/useAppStore';

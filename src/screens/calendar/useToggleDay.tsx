@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { formatWeekdayAndDay } from '../../core/wording';
 import { useActions } from '../../hooks/useAppStore';
 import type { DateKey, Status } from '../../types/model';

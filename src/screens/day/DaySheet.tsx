@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { Sheet } from '../../components/Sheet';
-import { StatusButtons } from '../../components/StatusButtons';
-import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { StatusButtons } from '../../components/controls/StatusButtons';
+import { TextField } from '../../components/controls/TextField';
+import { Sheet } from '../../components/layout/Sheet';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { weekdayOf } from '../../core/dates';
 import { entryOn } from '../../core/log';
@@ -15,6 +14,7 @@ import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import type { Status } from '../../types/model';
 import type { StackRoutes } from '../../types/routes';
+import { DiscardGuard } from '../shared/DiscardGuard';
 
 export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Day'>) {
   const { date } = route.params;
@@ -43,6 +43,7 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
     <Sheet
       title={weekdayName(weekdayOf(date))}
       subtitle={formatDate(date)}
+      onClose={navigation.goBack}
       footer={
         <>
           {!status && edited && (

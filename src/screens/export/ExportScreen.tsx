@@ -1,12 +1,10 @@
 import { useMemo, useState } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { RangeFields } from '../../components/RangeFields';
-import { Row, SwitchRow } from '../../components/Row';
-import { ModalScreen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { Segmented } from '../../components/controls/Segmented';
+import { Banner } from '../../components/feedback/Banner';
+import { Card } from '../../components/layout/Card';
+import { Row, SwitchRow } from '../../components/layout/Row';
 import { monthOf } from '../../core/dates';
 import { countEntries, entriesWithin } from '../../core/log';
 import { monthsFrom, rangeError } from '../../core/periods';
@@ -15,6 +13,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import type { ExportOptions } from '../../types/transfer';
+import { ModalScreen } from '../shared/ModalScreen';
+import { RangeFields } from '../shared/RangeFields';
 
 const FORMATS = [
   { value: 'json', label: 'JSON' },

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../constants/scales';
-import { useTheme } from '../../hooks/useTheme';
-import type { HueName } from '../../types/theme';
+import { Icon, type IconName } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
+import type { HueName } from '../../theme/types';
+import { useTheme } from '../../theme/useTheme';
 
 interface Look {
   label: string;

@@ -1,18 +1,18 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { SIZE, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Tappable } from '../../components/controls/Tappable';
+import { Banner } from '../../components/feedback/Banner';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
 import { toDateKey, toTimeKey } from '../../core/dates';
 import { formatDate, formatTime } from '../../core/wording';
 import { useActions, useServices } from '../../hooks/useAppStore';
 import { isBackup } from '../../store/folder';
+import { SIZE, SPACE } from '../../theme/scales';
 import type { FolderFile } from '../../types/services';
 
 interface Props {

@@ -1,17 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { SectionList, StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { ModalScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
 import { STATUS_INFO } from '../../constants/statuses';
 import { quoted, rowName } from '../../core/transfer/rowCollector';
 import { counted, formatDate } from '../../core/wording';
 import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme/scales';
 import type { DayEntry } from '../../types/model';
 import type { StackRoutes } from '../../types/routes';
 import type { Conflict, SkippedRow } from '../../types/transfer';
+import { ModalScreen } from '../shared/ModalScreen';
 
 const brief = ({ status, note }: DayEntry) =>
   STATUS_INFO[status].label + (note ? ` ${quoted(note)}` : '');

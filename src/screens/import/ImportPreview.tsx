@@ -1,14 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Progress } from '../../components/Meter';
-import { PillButton } from '../../components/PillButton';
-import { CheckRow, LinkRow } from '../../components/Row';
-import { ModalScreen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { Progress } from '../../components/charts/Meter';
+import { Button } from '../../components/controls/Button';
+import { PillButton } from '../../components/controls/PillButton';
+import { Segmented } from '../../components/controls/Segmented';
+import { Banner } from '../../components/feedback/Banner';
+import { Card } from '../../components/layout/Card';
+import { CheckRow, LinkRow } from '../../components/layout/Row';
 import { MAX_LOG_BYTES, MEGABYTE } from '../../constants/limits';
 import { UNREADABLE_FILE } from '../../core/refusal';
 import { describePlan, planImport } from '../../core/transfer/importPlan';
@@ -17,6 +16,7 @@ import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { useWork } from '../../hooks/useWork';
 import type { ImportChoices, ImportMode } from '../../types/transfer';
+import { ModalScreen } from '../shared/ModalScreen';
 import type { Outcome } from './ImportResult';
 import { Overview } from './Overview';
 import { Questions } from './Questions';
@@ -44,11 +44,11 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
   const [written, setWritten] = useState(0);
 
   const read = useWork(useCallback(() => readImport(source.text, choices), [source, choices]));
-  const reading = read.result;
+  const parsed = read.result;
   const planned = useWork(
     useCallback(
-      () => planImport(log, reading?.rows ?? [], mode, new Date().toISOString()),
-      [log, reading, mode],
+      () => planImport(log, parsed?.rows ?? [], mode, new Date().toISOString()),
+      [log, parsed, mode],
     ),
   );
   const plan = planned.result;
@@ -58,11 +58,11 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
   usePreventRemove(busy, () => undefined);
 
   async function confirm() {
-    if (!reading || !plan) return;
-    await applyImport(plan, withSettings ? reading.settings : undefined, setWritten);
+    if (!parsed || !plan) return;
+    await applyImport(plan, withSettings ? parsed.settings : undefined, setWritten);
     onDone({
-      imported: reading.rows.length,
-      skipped: reading.skippedCount,
+      imported: parsed.rows.length,
+      skipped: parsed.skippedCount,
       backedUp: plan.keepsBackup,
     });
   }
@@ -75,34 +75,32 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
         <>
           {failure && <Banner {...failure} />}
           {busy && <Progress label="Importing…" share={written} />}
-          {(!reading || read.share > 0) && <Progress label="Reading…" share={read.share} />}
+          {(!parsed || read.share > 0) && <Progress label="Reading…" share={read.share} />}
           {!busy && planned.share > 0 && <Progress label="Comparing…" share={planned.share} />}
           <Button
             label="Confirm"
-            disabled={busy || !settled || !reading?.rows.length || plan?.tooLarge}
+            disabled={busy || !settled || !parsed?.rows.length || plan?.tooLarge}
             onPress={() => run(confirm)}
           />
         </>
       }
     >
-      <Overview name={source.name} reading={reading} conflicts={plan?.conflicts.length ?? 0} />
-      {reading?.problem !== undefined && (
-        <Banner title={UNREADABLE_FILE} detail={reading.problem} />
-      )}
+      <Overview name={source.name} parsed={parsed} conflicts={plan?.conflicts.length ?? 0} />
+      {parsed?.problem !== undefined && <Banner title={UNREADABLE_FILE} detail={parsed.problem} />}
       {plan?.tooLarge && (
         <Banner
           title="This is too much to store"
           detail={`Your days would take more than ${MAX_LOG_BYTES / MEGABYTE} MB. Import fewer rows, or shorter notes.`}
         />
       )}
-      {reading?.suspectQuoteLine !== undefined && (
+      {parsed?.suspectQuoteLine !== undefined && (
         <Banner
-          title={`Check the quote on line ${reading.suspectQuoteLine}`}
+          title={`Check the quote on line ${parsed.suspectQuoteLine}`}
           detail="The lines after it look like rows, but they are inside the quote and count as its text."
         />
       )}
-      {reading && <Questions reading={reading} choices={choices} onChange={setChoices} />}
-      {reading && plan && !reading.problem && (
+      {parsed && <Questions parsed={parsed} choices={choices} onChange={setChoices} />}
+      {parsed && plan && !parsed.problem && (
         <Card>
           <Segmented label="Import mode" options={MODES} value={mode} onChange={setMode} />
           <Text
@@ -112,7 +110,7 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
           >
             {describePlan(plan)}
           </Text>
-          {reading.settings && (
+          {parsed.settings && (
             <CheckRow
               label="Also import settings"
               value={withSettings}
@@ -121,14 +119,14 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
           )}
         </Card>
       )}
-      {reading && plan && plan.conflicts.length + reading.skippedCount > 0 && (
+      {parsed && plan && plan.conflicts.length + parsed.skippedCount > 0 && (
         <Card dense>
           <LinkRow
             icon="list"
             hue="neutral"
             title="See conflicts and skipped rows"
             onPress={() => {
-              const { format, skipped, skippedCount } = reading;
+              const { format, skipped, skippedCount } = parsed;
               navigation.navigate('ImportDetails', {
                 format,
                 skipped,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ModalScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../hooks/useTheme';
+import { SPACE } from '../../theme/scales';
+import { useTheme } from '../../theme/useTheme';
+import { ModalScreen } from '../shared/ModalScreen';
 
 export interface Outcome {
   imported: number;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DiscardGuard } from '../../components/DiscardGuard';
+import { DiscardGuard } from '../shared/DiscardGuard';
 import { ImportPreview } from './ImportPreview';
 import { ImportResult, type Outcome } from './ImportResult';
 import { SourcePicker, type Source } from './SourcePicker';

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { counted, formatDate, formatRange, plural } from '../../core/wording';
-import type { ImportRow, Reading } from '../../types/transfer';
+import type { ImportRow, ParsedImport } from '../../types/transfer';
 
 interface Props {
   name: string;
-  reading: Reading | undefined;
+  parsed: ParsedImport | undefined;
   conflicts: number;
 }
 
@@ -30,28 +30,28 @@ function Count({ value, label }: { value: number; label: string }) {
   );
 }
 
-export const Overview = memo(function Overview({ name, reading, conflicts }: Props) {
+export const Overview = memo(function Overview({ name, parsed, conflicts }: Props) {
   return (
     <Card washed>
-      <Row icon="document-text" hue="accent" title={name} caption={datesOf(reading?.rows)} />
-      {reading && !reading.problem && (
+      <Row icon="document-text" hue="accent" title={name} caption={datesOf(parsed?.rows)} />
+      {parsed && !parsed.problem && (
         <View style={styles.counts}>
           <Count
-            value={reading.rows.length}
-            label={plural(reading.rows.length, 'entry', 'entries')}
+            value={parsed.rows.length}
+            label={plural(parsed.rows.length, 'entry', 'entries')}
           />
           <Count value={conflicts} label={plural(conflicts, 'conflict')} />
-          <Count value={reading.skippedCount} label="skipped" />
+          <Count value={parsed.skippedCount} label="skipped" />
         </View>
       )}
-      {reading?.dateExample && (
+      {parsed?.dateExample && (
         <Text variant="caption" tone="muted">
-          {`Dates such as ${reading.dateExample.text} are read as ${formatDate(reading.dateExample.date)}.`}
+          {`Dates such as ${parsed.dateExample.text} are read as ${formatDate(parsed.dateExample.date)}.`}
         </Text>
       )}
-      {reading && reading.notesShortened > 0 && (
+      {parsed && parsed.notesShortened > 0 && (
         <Text variant="caption" tone="danger">
-          {`${counted(reading.notesShortened, 'note')} will be shortened to ${MAX_NOTE_LENGTH} characters.`}
+          {`${counted(parsed.notesShortened, 'note')} will be shortened to ${MAX_NOTE_LENGTH} characters.`}
         </Text>
       )}
     </Card>

@@ -1,15 +1,15 @@
 import { memo } from 'react';
-import { Card } from '../../components/Card';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { Segmented } from '../../components/controls/Segmented';
+import { Card } from '../../components/layout/Card';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { quoted } from '../../core/transfer/rowCollector';
 import { capitalize, counted, formatDate } from '../../core/wording';
-import type { ImportChoices, Reading } from '../../types/transfer';
+import type { ImportChoices, ParsedImport } from '../../types/transfer';
 import { ChoiceRow } from './ChoiceRow';
 
 interface Props {
-  reading: Reading;
+  parsed: ParsedImport;
   choices: ImportChoices;
   onChange(choices: ImportChoices): void;
 }
@@ -25,8 +25,8 @@ const DATE_ORDERS = [
 ] as const;
 
 /** What the file leaves open and only the user can settle. */
-export const Questions = memo(function Questions({ reading, choices, onChange }: Props) {
-  const { columnQuestion, dateQuestion, unknownWords } = reading;
+export const Questions = memo(function Questions({ parsed, choices, onChange }: Props) {
+  const { columnQuestion, dateQuestion, unknownWords } = parsed;
   return (
     <>
       {columnQuestion && (

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ModalScreen } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/controls/Button';
+import { Segmented } from '../../components/controls/Segmented';
+import { TextField } from '../../components/controls/TextField';
+import { Banner } from '../../components/feedback/Banner';
+import { Card } from '../../components/layout/Card';
 import { byteLength, checkImportSize, textOfFile } from '../../core/transfer/readImport';
 import { useServices } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
 import type { ReadableFile } from '../../types/services';
+import { ModalScreen } from '../shared/ModalScreen';
 import { FolderFiles } from './FolderFiles';
 
 export interface Source {

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Donut } from '../../components/Donut';
-import { ReminderTimeRow } from '../../components/ReminderTimeRow';
-import { StatusTiles } from '../../components/StatusTiles';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import { Emblem } from '../../components/basics/Emblem';
+import { Text } from '../../components/basics/Text';
+import { Donut } from '../../components/charts/Donut';
+import { Card } from '../../components/layout/Card';
 import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme/scales';
+import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 import { ReminderPicture } from './ReminderPicture';
 
 const SummaryPicture = ({ size }: { size: number }) => (
@@ -15,7 +15,7 @@ const SummaryPicture = ({ size }: { size: number }) => (
 
 export const PAGES = [
   {
-    Picture: StatusTiles,
+    Picture: Emblem,
     kicker: 'Welcome to Dayperch',
     title: 'Where did you work today?',
     text: 'From home (WFH), from the office (WFO), on leave or somewhere else. One tap logs it, and it stays on this phone.',

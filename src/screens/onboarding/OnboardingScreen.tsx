@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Pager } from '../../components/Pager';
-import { TapShield } from '../../components/TapShield';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { Button } from '../../components/controls/Button';
+import { Pager } from '../../components/gestures/Pager';
+import { TapShield } from '../../components/gestures/TapShield';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
-import { themedStyles } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 import { OnboardingPage, PAGES } from './OnboardingPage';
 
 const LAST_PAGE = PAGES.length - 1;

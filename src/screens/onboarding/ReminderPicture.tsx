@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { IconCircle } from '../../components/basics/IconCircle';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
 import { STATUS_INFO } from '../../constants/statuses';
 import { REMINDER_STATUSES, REMINDER_TEXT } from '../../core/reminderPlan';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 
 /** The reminder as it arrives, with its buttons. */
 export function ReminderPicture() {

@@ -1,15 +1,15 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { SwitchRow } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Tile } from '../../components/Tile';
-import { ACCENTS, SWATCHES } from '../../constants/palette';
-import { SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Tile } from '../../components/controls/Tile';
+import { Card } from '../../components/layout/Card';
+import { SwitchRow } from '../../components/layout/Row';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { assignColor, holderOf } from '../../core/settings';
 import { useActions, useSetting } from '../../hooks/useAppStore';
-import { useTheme } from '../../hooks/useTheme';
+import { ACCENTS, SWATCHES } from '../../theme/palette';
+import { SPACE } from '../../theme/scales';
+import { useTheme } from '../../theme/useTheme';
 import type { Status } from '../../types/model';
 import { Swatch } from './Swatch';
 

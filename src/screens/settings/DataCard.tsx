@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { LinkRow } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
+import { LinkRow } from '../../components/layout/Row';
 import { useAppState } from '../../hooks/useAppStore';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { hasNoEntries } from '../../store/state';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { DeleteAllDialog } from './DeleteAllDialog';
 
 export function DataCard() {

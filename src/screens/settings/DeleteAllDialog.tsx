@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { CheckRow } from '../../components/Row';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/controls/TextField';
+import { Banner } from '../../components/feedback/Banner';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { CheckRow } from '../../components/layout/Row';
 import { useActions } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 

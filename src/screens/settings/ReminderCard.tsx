@@ -1,12 +1,12 @@
-import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { ReminderTimeRow } from '../../components/ReminderTimeRow';
-import { LinkRow, SwitchRow } from '../../components/Row';
+import { Banner } from '../../components/feedback/Banner';
+import { Card } from '../../components/layout/Card';
+import { LinkRow, SwitchRow } from '../../components/layout/Row';
 import { planReminders } from '../../core/reminderPlan';
 import { formatRelativeDay, formatTime } from '../../core/wording';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
 import { useTabLog } from '../../hooks/useTabLog';
 import { useTask } from '../../hooks/useTask';
+import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 
 export function ReminderCard() {
   const { updateSettings, enableReminder, sendTestReminder } = useActions();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../components/Card';
-import { LinkRow } from '../../components/Row';
-import { TabScreen } from '../../components/Screen';
+import { Card } from '../../components/layout/Card';
+import { LinkRow } from '../../components/layout/Row';
+import { TabScreen } from '../shared/TabScreen';
 import { AppearanceCard } from './AppearanceCard';
 import { DataCard } from './DataCard';
 import { ReminderCard } from './ReminderCard';

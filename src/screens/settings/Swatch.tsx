@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { RADIUS, SIZE } from '../../constants/scales';
-import { textOn } from '../../core/color';
+import { Icon, type IconName } from '../../components/basics/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { textOn } from '../../theme/color';
+import { RADIUS, SIZE } from '../../theme/scales';
 
 interface Props {
   name: string;

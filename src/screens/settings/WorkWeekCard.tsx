@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { FieldRow, LinkRow } from '../../components/Row';
-import { Segmented } from '../../components/Segmented';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { RADIUS, SIZE, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Segmented } from '../../components/controls/Segmented';
+import { Tappable } from '../../components/controls/Tappable';
+import { Card } from '../../components/layout/Card';
+import { FieldRow, LinkRow } from '../../components/layout/Row';
 import { weekOrder } from '../../core/dates';
 import { describeTarget } from '../../core/officeTarget';
 import { toggleWorkday } from '../../core/settings';
 import { weekdayName } from '../../core/wording';
 import { useActions, useSetting } from '../../hooks/useAppStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { RADIUS, SIZE, SPACE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 
 const FIRST_DAYS = ([1, 0] as const).map((value) => ({
   value,

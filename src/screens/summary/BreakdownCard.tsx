@@ -1,15 +1,15 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { StatusKey } from '../../components/StatusKey';
-import { Text } from '../../components/Text';
-import { FONT, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { StatusKey } from '../../components/charts/StatusKey';
+import { Card } from '../../components/layout/Card';
 import { STATUSES } from '../../constants/statuses';
 import { dayNumberOf, monthOf } from '../../core/dates';
 import { breakDown } from '../../core/summary';
 import { formatRange, monthName, spokenCounts } from '../../core/wording';
 import { useSetting } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { FONT, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { DateRange, Log } from '../../types/model';
 
 const PLOT_HEIGHT = 110;

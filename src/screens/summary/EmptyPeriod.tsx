@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { Icon } from '../../components/basics/Icon';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
 import { STATUS_INFO } from '../../constants/statuses';
 import { useLayout } from '../../hooks/useLayout';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 
 const PICTURE = [null, 'WFH', null, null, null, 'WFO', 'LEAVE', null, null] as const;
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { IconCircle } from '../../components/IconCircle';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import type { IconName } from '../../components/basics/Icon';
+import { IconCircle } from '../../components/basics/IconCircle';
+import { Text } from '../../components/basics/Text';
+import { Card } from '../../components/layout/Card';
 import { useLayout } from '../../hooks/useLayout';
-import type { HueName } from '../../types/theme';
+import { SPACE } from '../../theme/scales';
+import type { HueName } from '../../theme/types';
 
 interface Props {
   testID: string;

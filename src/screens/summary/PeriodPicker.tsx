@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { RangeFields } from '../../components/RangeFields';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Segmented } from '../../components/controls/Segmented';
+import { Card } from '../../components/layout/Card';
 import { FIRST_DATE, LAST_DATE } from '../../constants/limits';
-import { SPACE } from '../../constants/scales';
 import {
-  CUSTOM_PERIOD,
+  asNamedPeriod,
   NAMED_PERIODS,
-  nameOfPeriod,
   rangeError,
   stepPeriod,
   supportedPart,
+  type NamedPeriod,
   type Period,
 } from '../../core/periods';
 import { formatRange } from '../../core/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SPACE } from '../../theme/scales';
 import type { DateRange } from '../../types/model';
+import { RangeFields } from '../shared/RangeFields';
 
 interface Props {
   period: Period;
@@ -27,10 +27,10 @@ interface Props {
   onChange(period: Period): void;
 }
 
-const OPTIONS = [...NAMED_PERIODS.map(({ name }) => name), CUSTOM_PERIOD].map((name) => ({
-  value: name,
-  label: name,
-}));
+const OPTIONS: { value: NamedPeriod | 'custom'; label: string }[] = [
+  ...NAMED_PERIODS.map((value) => ({ value, label: value.name })),
+  { value: 'custom', label: 'Custom' },
+];
 
 export function PeriodPicker({ period, range, onChange }: Props) {
   /** The custom range being edited. The figures keep their period until Apply. */
@@ -44,10 +44,9 @@ export function PeriodPicker({ period, range, onChange }: Props) {
     onChange(next);
   }
 
-  function choose(name: string) {
-    const named = NAMED_PERIODS.find((candidate) => candidate.name === name);
-    if (named) show(named);
-    else setDraft(draft ?? supportedPart(range));
+  function choose(choice: NamedPeriod | 'custom') {
+    if (choice === 'custom') setDraft(draft ?? supportedPart(range));
+    else show(choice);
   }
 
   return (
@@ -56,7 +55,7 @@ export function PeriodPicker({ period, range, onChange }: Props) {
         label="Period"
         options={OPTIONS}
         columns={3}
-        value={draft ? CUSTOM_PERIOD : nameOfPeriod(period)}
+        value={draft ? 'custom' : asNamedPeriod(period)}
         onChange={choose}
       />
       {draft && (

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Donut } from '../../components/Donut';
-import { Text } from '../../components/Text';
-import { SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Donut } from '../../components/charts/Donut';
+import { Card } from '../../components/layout/Card';
 import { clamp } from '../../core/numbers';
 import type { Summary } from '../../core/summary';
 import { counted, formatPercent } from '../../core/wording';
 import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme/scales';
 
 export function ShareCard({ summary }: { summary: Summary }) {
   const { counts, planned, officeShare, officeShareSoFar } = summary;

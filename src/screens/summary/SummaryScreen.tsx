@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { TabScreen } from '../../components/Screen';
 import { rangeOfPeriod, type Period } from '../../core/periods';
 import { useAppState, useSetting } from '../../hooks/useAppStore';
+import { TabScreen } from '../shared/TabScreen';
 import { Figures } from './Figures';
 import { PeriodPicker } from './PeriodPicker';
 

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { Segmented } from '../../components/Segmented';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { Segmented } from '../../components/controls/Segmented';
+import { Sheet } from '../../components/layout/Sheet';
 import { describeTarget } from '../../core/officeTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useSetting } from '../../hooks/useAppStore';
-import { themedStyles } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles } from '../../theme/useTheme';
 import type { OfficeTarget } from '../../types/model';
 
 const UNITS = [
@@ -45,6 +45,7 @@ export function TargetSheet() {
   return (
     <Sheet
       title="Office target"
+      onClose={navigation.goBack}
       footer={
         <>
           <Button label="Save" onPress={() => save({ unit, value })} />

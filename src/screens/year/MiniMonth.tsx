@@ -1,14 +1,14 @@
 import Svg, { Path } from 'react-native-svg';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { FONT, RADIUS, SPACE } from '../../constants/scales';
+import { Text } from '../../components/basics/Text';
+import { Tappable } from '../../components/controls/Tappable';
 import { daysOfMonth, monthOf } from '../../core/dates';
 import { countStatuses } from '../../core/entries';
 import { leadingBlanks } from '../../core/monthGrid';
 import { counted, formatMonth, monthName } from '../../core/wording';
 import { useAppState, useSetting } from '../../hooks/useAppStore';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { isMonthUnreadable } from '../../store/state';
+import { FONT, RADIUS, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { MonthKey } from '../../types/model';
 
 /** A rounded square in a grid of 14-unit cells. */

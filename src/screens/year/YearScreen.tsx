@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { ModalScreen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/IconButton';
 import { FIRST_YEAR, LAST_YEAR } from '../../constants/limits';
-import { SPACE } from '../../constants/scales';
 import { monthsOf } from '../../core/dates';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme/scales';
 import type { StackRoutes } from '../../types/routes';
+import { ModalScreen } from '../shared/ModalScreen';
 import { MiniMonth } from './MiniMonth';
 
 export function YearScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Year'>) {

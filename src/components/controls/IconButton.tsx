@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { RADIUS, SIZE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Tappable } from './Tappable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, disabled }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
+      <Icon name={icon} size={21} color={colors.accent} />
+    </Tappable>
+  );
+}
+
+export function CloseButton({ onPress, label = 'Close' }: { onPress(): void; label?: string }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.target}>
+      <View style={styles.disc}>
+        <Icon name="close" size={20} color={colors.muted} />
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ hues }) => ({
+  target: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 36,
+    height: 36,
+    borderRadius: RADIUS.round,
+    backgroundColor: hues.neutral.tint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../theme/scales';
+import { useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Tappable } from './Tappable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  filled?: boolean;
+}
+
+/** A small action in a title row, a card's header or a banner. */
+export const PillButton = memo(function PillButton({ label, onPress, icon, filled }: Props) {
+  const { accent } = useTheme().hues;
+  const color = filled ? accent.onFill : accent.ink;
+  return (
+    <Tappable onPress={onPress} style={styles.target}>
+      <View style={[styles.pill, { backgroundColor: filled ? accent.fill : accent.tint }]}>
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <Text variant="label" growth="boxed" style={{ color }}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.touch, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_INFO, STATUSES } from '../../constants/statuses';
+import { spokenStatus } from '../../core/wording';
+import { useLayout } from '../../hooks/useLayout';
+import { SPACE } from '../../theme/scales';
+import type { Status } from '../../types/model';
+import { Tile } from './Tile';
+
+interface Props {
+  /** Starts each button's testID, as in `today-WFO`. */
+  name: string;
+  onPress(status: Status): void;
+}
+
+export function StatusButtons({ value, ...rest }: Props & { value: Status | undefined }) {
+  return (
+    <View style={styles.row}>
+      {STATUSES.map((status) => (
+        <StatusButton key={status} status={status} selected={status === value} {...rest} />
+      ))}
+    </View>
+  );
+}
+
+const StatusButton = memo(function StatusButton(
+  props: Props & { status: Status; selected: boolean },
+) {
+  const { name, status, selected, onPress } = props;
+  const { compact } = useLayout();
+  return (
+    <Tile
+      testID={`${name}-${status}`}
+      icon={STATUS_INFO[status].icon}
+      label={STATUS_INFO[status].label}
+      spokenLabel={spokenStatus(status)}
+      hue={status}
+      height={compact ? 52 : 76}
+      selected={selected}
+      onPress={() => onPress(status)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.sm } });

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Text } from '../basics/Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  value: string;
+}
+
+/** A labelled field in a well. With `maxLength` it shows a counter. */
+export function TextField({ label, style, ...input }: Props) {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.well, focused && styles.focused]}>
+      <View style={styles.captions}>
+        <Text aria-hidden variant="caption" tone="muted" growth="large" style={styles.label}>
+          {label}
+        </Text>
+        {input.maxLength !== undefined && (
+          <Text variant="caption" tone="muted" growth="large">
+            {`${input.value.length}/${input.maxLength}`}
+          </Text>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={TEXT_GROWTH.full}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        textAlignVertical="top"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, style]}
+        {...input}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  well: {
+    paddingTop: SPACE.sm,
+    borderRadius: RADIUS.button,
+    borderWidth: 2,
+    borderColor: colors.well,
+    backgroundColor: colors.well,
+  },
+  focused: { borderColor: colors.accent },
+  captions: { flexDirection: 'row', paddingHorizontal: SPACE.md },
+  label: { flex: 1 },
+  input: {
+    ...TYPE.body,
+    minHeight: 44,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE } from '../../theme/scales';
+import type { HueName } from '../../theme/types';
+import { useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import { Tappable } from './Tappable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  spokenLabel?: string;
+  hue: HueName;
+  height: number;
+  selected: boolean;
+  /** By default only the selected tile is filled with its colour. */
+  filled?: boolean;
+  onPress(): void;
+  testID?: string;
+}
+
+/** A large choice: an icon over a word. Tiles share their row equally. */
+export function Tile(props: Props) {
+  const { icon, label, spokenLabel, hue, height, selected, filled = selected, ...rest } = props;
+  const { fill, onFill, tint, ink, glow } = useTheme().hues[hue];
+  return (
+    <Tappable
+      aria-label={spokenLabel ?? label}
+      selected={selected}
+      style={[
+        styles.tile,
+        { minHeight: height, backgroundColor: filled ? fill : tint },
+        selected && { boxShadow: glow },
+      ]}
+      {...rest}
+    >
+      <Icon name={icon} size={height > 64 ? 24 : 20} color={filled ? onFill : ink} />
+      <Text
+        variant={height > 56 ? 'strong' : 'label'}
+        growth="boxed"
+        style={filled && { color: onFill }}
+      >
+        {label}
+      </Text>
+      <Icon
+        name="checkmark-circle"
+        size={15}
+        color={selected ? onFill : 'transparent'}
+        style={styles.check}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.button,
+  },
+  check: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+});

@@ -1,0 +1,118 @@
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '../../core/numbers';
+import { useSettled } from '../../hooks/useSettled';
+import { useMotion } from '../../theme/useMotion';
+import { createPan, swipeDirection } from './pan';
+
+interface Props {
+  index: number;
+  lastIndex: number;
+  width: number;
+  swipeEnabled?: boolean;
+  onChange(index: number): void;
+  renderPage(index: number): ReactNode;
+}
+
+/** How far a page slides in when a button, not a finger, brought it. */
+const NUDGE = 40;
+
+const around = (index: number) => [index - 1, index, index + 1];
+
+/**
+ * Pages that follow the finger. The two neighbours are drawn, hidden, once a page has painted,
+ * so a change only has to reveal one.
+ */
+export function Pager({
+  index,
+  lastIndex,
+  width,
+  swipeEnabled = true,
+  onChange,
+  renderPage,
+}: Props) {
+  // Each page keeps one place on the track, so a change of page moves nothing by itself.
+  const [origin] = useState(index);
+  const resting = (origin - index) * width;
+  const [offset, slideTo] = useMotion(0);
+  const [swipe, setSwipe] = useState<'none' | 'held' | 'released'>('none');
+  const drawsAhead = useSettled();
+  const painted = useDeferredValue(index);
+  const restedAt = useRef(resting);
+
+  useLayoutEffect(() => {
+    const from = restedAt.current;
+    restedAt.current = resting;
+    if (swipe === 'released') {
+      slideTo(resting, () => setSwipe('none'));
+    } else if (swipe === 'none' && from !== resting) {
+      offset.setValue(resting + Math.sign(from - resting) * NUDGE);
+      slideTo(resting);
+    }
+  }, [offset, resting, slideTo, swipe]);
+
+  const pan = useMemo(
+    () =>
+      createPan('swipe', {
+        onMove({ translationX }) {
+          setSwipe('held');
+          offset.setValue(
+            resting +
+              clamp(translationX, index < lastIndex ? -width : -NUDGE, index > 0 ? width : NUDGE),
+          );
+        },
+        onRelease({ translationX, velocityX }, completed) {
+          const step = completed ? swipeDirection(translationX, velocityX, width / 4) : 0;
+          setSwipe('released');
+          onChange(clamp(index - step, 0, lastIndex));
+        },
+      })
+        .enabled(swipeEnabled)
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-16, 16]),
+    [index, lastIndex, offset, onChange, resting, swipeEnabled, width],
+  );
+
+  const drawn = new Set([
+    ...(swipe === 'none' ? [index] : around(index)),
+    ...(drawsAhead ? around(painted) : []),
+  ]);
+  const pages = [...drawn].filter((page) => page >= 0 && page <= lastIndex).sort((a, b) => a - b);
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={[styles.window, { width }]}>
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          {pages.map((page) => (
+            <View
+              key={page}
+              aria-hidden={page !== index}
+              style={[
+                { width, left: (page - origin) * width },
+                page !== index && styles.beside,
+                page !== index && swipe === 'none' && styles.hidden,
+              ]}
+            >
+              {renderPage(page)}
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden' },
+  // A phone only clips them, so their views stay ready. A browser's Tab key would reach them.
+  hidden: { display: Platform.select({ web: 'none' }) },
+  beside: { position: 'absolute', top: 0 },
+});

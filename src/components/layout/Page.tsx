@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export interface PageProps extends PropsWithChildren {
+  title: string;
+  icon?: IconName;
+  actions?: ReactNode;
+}
+
+/** A title row under the status bar, over whatever the screen holds. */
+export function Page({ title, icon, actions, children }: PageProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { insets, width, titleHeight } = useLayout();
+  return (
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <View style={[styles.titleRow, { width, height: titleHeight }]}>
+        {icon && <Icon name={icon} size={25} color={colors.accent} style={styles.icon} />}
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="title"
+          growth="boxed"
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export interface CardsProps extends PropsWithChildren {
+  /** Room to leave under the last card. */
+  clearance: number;
+  scrollRef?: Ref<ScrollView>;
+  onScrollLayout?: ViewProps['onLayout'];
+}
+
+/** A scrolling stack of cards. */
+export function Cards({ clearance, scrollRef, onScrollLayout, children }: CardsProps) {
+  const styles = useStyles();
+  const { width, gap } = useLayout();
+  return (
+    <ScrollView
+      ref={scrollRef}
+      onLayout={onScrollLayout}
+      style={styles.fill}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+    >
+      <View style={[styles.column, { width, gap, paddingBottom: clearance + gap }]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  titleRow: { alignSelf: 'center', flexDirection: 'row', alignItems: 'center' },
+  icon: { marginRight: 10 },
+  column: { alignSelf: 'center' },
+}));

@@ -1,0 +1,112 @@
+import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayout } from '../../hooks/useLayout';
+import { RADIUS, SPACE } from '../../theme/scales';
+import { useMotion } from '../../theme/useMotion';
+import { themedStyles } from '../../theme/useTheme';
+import { Text } from '../basics/Text';
+import { CloseButton } from '../controls/IconButton';
+import { createPan, swipeDirection } from '../gestures/pan';
+import { FormScroll } from './FormScroll';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  footer: ReactNode;
+  onClose(): void;
+}
+
+const RISE = 36;
+const DISMISS_DISTANCE = 90;
+
+/** The body of a transparent modal. Close, the backdrop and a swipe all ask to close it. */
+export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
+  const styles = useStyles();
+  const { insets, width } = useLayout();
+  const [drop, moveTo] = useMotion(RISE);
+
+  useLayoutEffect(() => moveTo(0), [moveTo]);
+
+  const pan = useMemo(
+    () =>
+      createPan('sheet-swipe', {
+        onMove: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
+        onRelease({ translationY, velocityY }, completed) {
+          if (completed && swipeDirection(translationY, velocityY, DISMISS_DISTANCE) > 0) onClose();
+          // The screen may refuse to go, so the sheet always returns to its place.
+          moveTo(0);
+        },
+      }).activeOffsetY(8),
+    [drop, onClose, moveTo],
+  );
+
+  return (
+    <View style={[styles.scrim, { paddingTop: insets.top + SPACE.sm }]}>
+      <Pressable
+        testID="sheet-backdrop"
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="dialog"
+        aria-label={subtitle ? `${title} ${subtitle}` : title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          {
+            width: width + 2 * SPACE.lg,
+            paddingBottom: Math.max(insets.bottom, SPACE.md),
+            transform: [{ translateY: drop }],
+          },
+        ]}
+      >
+        <GestureDetector gesture={pan}>
+          <View testID="sheet-handle" style={styles.top}>
+            <View style={styles.grabber} />
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text variant="caption" tone="muted" growth="large">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <CloseButton onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+        <View style={styles.footer}>{footer}</View>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  sheet: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  top: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.line,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+  body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, gap: SPACE.xs },
+}));

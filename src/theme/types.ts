@@ -1,0 +1,39 @@
+import type { Status } from '../types/model';
+
+/** One colour in each strength that the app draws it in. */
+export interface Hue {
+  fill: string;
+  onFill: string;
+  /** Behind an icon or an unselected button. */
+  tint: string;
+  /** A planned day. */
+  faded: string;
+  /** An icon on `tint` or `faded`. */
+  ink: string;
+  /** A box shadow under `fill`. */
+  glow: string;
+}
+
+export type HueName = Status | 'accent' | 'danger' | 'neutral' | 'sky' | 'amber' | 'coral';
+
+export interface Theme {
+  dark: boolean;
+  colors: {
+    page: string;
+    card: string;
+    well: string;
+    line: string;
+    text: string;
+    muted: string;
+    danger: string;
+    accent: string;
+    wash: string;
+    scrim: string;
+    frost: string;
+    inverse: string;
+    onInverse: string;
+    inverseAccent: string;
+  };
+  hues: Record<HueName, Hue>;
+  cardShadow: string;
+}
