@@ -1,8 +1,8 @@
 import { shiftDate, weekdayOf, workdaysOf } from '../src/core/dates';
 import { editEntry } from '../src/core/entries';
+import { keyOfMonth, SETTINGS_KEY } from '../src/core/formats/records';
+import { DEFAULT_SETTINGS } from '../src/core/formats/settingsRecord';
 import { toLog } from '../src/core/log';
-import { keyOfMonth, SETTINGS_KEY } from '../src/core/records';
-import { DEFAULT_SETTINGS } from '../src/core/settings';
 import type { DateKey, DayEntry, Settings, Status } from '../src/types/model';
 
 const NOTES = ['Client visit', 'Team day', 'Dentist at 3', 'Train strike', 'Quarterly planning'];

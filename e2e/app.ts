@@ -47,6 +47,40 @@ function drive(page, url) {
       await page.goto(url);
     },
 
+    /** Call it before `open`. */
+    async setScreen(width, height, top = 0, bottom = 0) {
+      await page.setViewportSize({ width, height });
+      const devtools = await page.context().newCDPSession(page);
+      await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
+    },
+
+    /** Holds the clock between the two taps, so that a slow machine cannot draw them apart. */
+    async doubleTap(target, appears, across = 0.5) {
+      await target.hover();
+      const { x, y, width, height } = await target.boundingBox();
+      const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
+      await expect(async () =>
+        page.clock.pauseAt(await page.evaluate(() => Date.now() + 500)),
+      ).toPass();
+      await tap();
+      for (let wait = 0; wait < 4; wait++) await page.clock.runFor(40);
+      await expect(appears).toBeVisible();
+      await tap();
+      await page.clock.resume();
+    },
+
+    failWrites: (failing) =>
+      page.evaluate((fails) => {
+        window.setItem ??= Storage.prototype.setItem;
+        Storage.prototype.setItem = fails
+          ? () => {
+              throw new Error('The disk is full');
+            }
+          : window.setItem;
+      }, failing),
+
+    stored: (key) => page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}'), key),
+
     /** Real touch input. `to` is an element or an offset; `midway` runs before the finger lifts. */
     async drag(from, to, midway?) {
       const start = await centre(from);

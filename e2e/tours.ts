@@ -127,11 +127,7 @@ export const TOURS = {
   async 'storage faults'(app, page, stop) {
     await app.open({ records: { ...recordsFor(MARCH), 'entries:2027-02': '{"2027-02-01":{"da' } });
     await app.text('Found damaged data in February 2027').waitFor();
-    await page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new Error('The disk is full');
-      };
-    });
+    await app.failWrites(true);
     await app.tap('today-WFH');
     await app.text("Couldn't save, try again").waitFor();
     await stop('storage-faults');

@@ -4,10 +4,12 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { AppStoreContext, useServices, useSetting } from './hooks/useAppStore';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorScreen } from './shell/ErrorScreen';
 import { Lifecycle } from './shell/Lifecycle';
 import type { AppStore } from './store/appStore';
 import { FONT } from './theme/scales';
@@ -44,7 +46,9 @@ export function App({ store }: { store: AppStore }) {
     <AppStoreContext value={store}>
       <GestureHandlerRootView>
         <ChosenTheme>
-          <RootNavigator />
+          <ErrorBoundary FallbackComponent={ErrorScreen}>
+            <RootNavigator />
+          </ErrorBoundary>
         </ChosenTheme>
       </GestureHandlerRootView>
       <Lifecycle />

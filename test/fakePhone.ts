@@ -8,7 +8,13 @@ export function createPhone(records = {}) {
 
   const phone = {
     records: new Map(Object.entries(records)),
-    folder: new Map(),
+    folders: { exports: new Map(), recovery: new Map(), safety: new Map() },
+    /** The characters that the records may hold in all. */
+    capacity: Infinity,
+    /** As iOS does: see `launch`. */
+    forgetsAfterError: false,
+    /** The milliseconds that the next call takes. */
+    delay: () => 0,
     pending: new Map(),
     delivered: new Set(),
     shared: [],
@@ -26,13 +32,24 @@ export function createPhone(records = {}) {
     heal: () => phone.fail(/./, 0),
     kill: () => void (run += 1),
     callsTo: (pattern) => phone.calls.filter((call) => pattern.test(call)),
-    fileText: (name) => Buffer.from(phone.folder.get(name).bytes).toString(),
+    fileText: (name) => Buffer.from(phone.folders.exports.get(name).bytes).toString(),
+    fileNames: (folder = 'exports') => [...phone.folders[folder].keys()],
+
+    /** A healthy phone that holds what this one does now. */
+    copy() {
+      const copy = createPhone(Object.fromEntries(phone.records));
+      for (const [name, files] of Object.entries(phone.folders))
+        copy.folders[name] = new Map(files);
+      return copy;
+    },
 
     launch() {
       const thisRun = (run += 1);
       const call =
         (name, effect, partial?) =>
         async (...args) => {
+          const delay = phone.delay(name, args[0]);
+          if (delay > 0) await new Promise((resolve) => setTimeout(resolve, delay));
           const fails = thisRun === run && phone.fails(name, args[0]);
           if (thisRun !== run) return new Promise(() => undefined);
           phone.calls.push(typeof args[0] === 'string' ? `${name} ${args[0]}` : name);
@@ -40,45 +57,63 @@ export function createPhone(records = {}) {
           partial?.(...args);
           throw new Error(`${name} failed`);
         };
-      const writeFile = (name, text) =>
-        void phone.folder.set(name, {
-          bytes: new TextEncoder().encode(text),
-          modifiedAt: (fileClock += 1),
-        });
-      const readFile = call('readFile', (name) => phone.folder.get(name).bytes);
-      const lostToError = new Set();
-
-      return {
-        storage: {
-          // As on iOS, a key whose read failed can answer null the next time.
-          getItem: call(
-            'getItem',
-            (key) =>
-              phone.nullAfterError && lostToError.has(key)
-                ? null
-                : (phone.records.get(key) ?? null),
-            (key) => lostToError.add(key),
-          ),
-          setItem: call('setItem', (key, text) => void phone.records.set(key, text)),
-          removeItem: call('removeItem', (key) => void phone.records.delete(key)),
-          getAllKeys: call('getAllKeys', () => [...phone.records.keys()]),
-        },
-        files: {
+      function folderOn(files) {
+        const write = (name, text) =>
+          void files.set(name, {
+            bytes: new TextEncoder().encode(text),
+            modifiedAt: Date.now() + (fileClock += 1),
+          });
+        const read = call('readFile', (name) => files.get(name).bytes);
+        return {
           list: call('listFiles', () =>
-            [...phone.folder].map(([name, { bytes, modifiedAt }]) => ({
+            [...files].map(([name, { bytes, modifiedAt }]) => ({
               name,
               modifiedAt,
               size: bytes.length,
-              bytes: () => readFile(name),
+              bytes: () => read(name),
             })),
           ),
-          read: readFile,
-          write: call('writeFile', writeFile, (name, text) => writeFile(name, text.slice(0, 10))),
+          read,
+          write: call('writeFile', write, (name, text) => write(name, text.slice(0, 10))),
           rename: call('renameFile', (name, newName) => {
-            if (phone.folder.has(newName)) throw new Error(`${newName} exists`);
-            phone.folder.set(newName, phone.folder.get(name)).delete(name);
+            if (files.has(newName)) throw new Error(`${newName} exists`);
+            if (!files.has(name)) throw new Error(`${name} is gone`);
+            files.set(newName, files.get(name)).delete(name);
           }),
-          remove: call('removeFile', (name) => void phone.folder.delete(name)),
+          remove: call('removeFile', (name) => void files.delete(name)),
+        };
+      }
+
+      // iOS drops a key whose read failed from the list in its memory, and any write saves that list.
+      const forgotten = new Set();
+      function store(key, text) {
+        const others = [...phone.records].filter(([other]) => other !== key);
+        const size = others.reduce((sum, [, { length }]) => sum + length, text?.length);
+        if (size > phone.capacity && text.length > (phone.records.get(key)?.length ?? 0))
+          throw new Error('The database is full');
+        forgotten.forEach((lost) => phone.records.delete(lost));
+        forgotten.clear();
+        if (text === undefined) phone.records.delete(key);
+        else phone.records.set(key, text);
+      }
+
+      return {
+        storage: {
+          getItem: call(
+            'getItem',
+            (key) => (forgotten.has(key) ? null : (phone.records.get(key) ?? null)),
+            (key) => phone.forgetsAfterError && forgotten.add(key),
+          ),
+          setItem: call('setItem', store),
+          removeItem: call('removeItem', store),
+          getAllKeys: call('getAllKeys', () =>
+            [...phone.records.keys()].filter((key) => !forgotten.has(key)),
+          ),
+        },
+        files: {
+          exports: folderOn(phone.folders.exports),
+          recovery: folderOn(phone.folders.recovery),
+          safety: folderOn(phone.folders.safety),
           share: call('share', (name) => void phone.shared.push(name)),
           pick: call('pick', () => phone.picked),
         },

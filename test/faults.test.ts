@@ -1,158 +1,215 @@
-// Random sequences of actions and faults, checked against a plain reference.
+// Random sequences of overlapping actions and faults, checked after every step.
 import * as fc from 'fast-check';
 import { STATUSES } from '../src/constants/statuses';
-import { createPhone } from './fakePhone';
-import { createReference, expectedReminders, plainDays } from './reference';
-import { outcomeOf, phoneWith, runStore, setClock, settle } from './runStore';
+import { isFullyRead } from '../src/storage/snapshot';
+import { createWorld } from './faultWorld';
+import { expectedReminders, join, partsOf, plainDays } from './reference';
+import { setClock, settle } from './runStore';
 import { enterZone, ZONES } from './zones';
 
-const DATES = [
-  '2026-11-03',
-  '2027-02-26',
-  '2027-03-29',
-  '2027-03-30',
-  '2027-03-31',
-  '2027-04-01',
-  '2027-04-02',
-];
-const WRITES = /setItem|removeItem|writeFile|renameFile/;
+const DATES = ['2026-11-03', '2027-02-26', '2027-03-29', '2027-03-30', '2027-04-01', '2027-04-02'];
 const HOUR_MS = 3_600_000;
 
 const date = fc.constantFrom(...DATES);
 const status = fc.constantFrom(...STATUSES);
 const note = fc.constantFrom('', 'one', 'two');
 const times = fc.constantFrom(1, 2, 3, 7, Infinity);
+const keyOf = (day) => `entries:${day.slice(0, 7)}`;
 
-/** What a restart without faults would find. It looks at a copy, so the run goes on undisturbed. */
-async function durableDays(phone) {
-  const copy = createPhone(Object.fromEntries(phone.records));
-  copy.folder = new Map(phone.folder);
-  return plainDays((await runStore(copy)).entries());
+const mark = (world, dates, value) =>
+  world.edit(
+    (days) => dates.forEach((day) => (days[day] = `${value} ${partsOf(days[day])[1]}`)),
+    (app) => app.markDays(dates, value),
+  );
+
+async function recover(world) {
+  await world.restart(() => {
+    world.phone.heal();
+    world.phone.capacity = Infinity;
+  });
+  await world.rest();
 }
 
-async function restart(world) {
-  world.phone.kill();
-  world.reference.restart(await durableDays(world.phone));
-  world.app = await runStore(world.phone);
-}
-
-function both(name, ...args) {
-  return [
-    args,
-    ({ app, reference }, ...values) => [app, reference].forEach((side) => side[name](...values)),
-  ];
-}
-
-async function runImport(world, rows, mode, faultAt, dies) {
-  const { app, phone, reference } = world;
-  let writes = 0;
-  if (faultAt !== null)
-    phone.fails = (call) =>
-      WRITES.test(call) && writes++ >= faultAt && (dies ? phone.kill() : true);
-  // The preview is made from the log as it is once every month has been read.
-  if (app.state().unreadable.length > 0) return phone.heal();
-  const outcome = await app.importText(['date,status,note', ...rows].join('\n'), mode);
-  if (dies) phone.heal();
-  if (outcome instanceof Error) return undefined;
-  reference.importRows(rows, mode);
-  return outcome === 'done' ? undefined : restart(world);
-}
-
+/** Each step has its weight, its arguments, and what it does. */
 const STEPS = {
-  toggle: both('toggleDay', date, status),
-  fill: both('markDays', fc.subarray(DATES), status),
-  note: both('saveDay', date, status, note),
-  undo: both('undo'),
+  mark: [5, [fc.subarray(DATES, { minLength: 1 }), status], mark],
+  note: [
+    4,
+    [date, status, note],
+    (world, day, value, text) =>
+      world.edit(
+        (days) => (days[day] = `${value} ${text}`),
+        (app) => app.saveDay(day, value, text),
+      ),
+  ],
+  clear: [
+    2,
+    [date],
+    (world, day) =>
+      world.edit(
+        (days) => delete days[day],
+        (app) => app.clearDays([day], { notesToo: true }),
+      ),
+  ],
+  undoOrRedo: [
+    2,
+    [],
+    ({ app, reference, isBulkUnderWay }) => {
+      const { action, expiresAt } = app.state().message ?? {};
+      if (!action || Date.now() > expiresAt || isBulkUnderWay()) return;
+      reference.swap();
+      app[action]();
+    },
+  ],
   import: [
+    4,
     [
-      fc.array(fc.tuple(date, status, note), { minLength: 1, maxLength: 4 }),
+      fc.array(fc.tuple(date, status, note), { minLength: 1, maxLength: 5 }),
       fc.constantFrom('merge', 'replace'),
-      fc.option(fc.nat(8), { freq: 2 }),
-      fc.boolean(),
     ],
-    runImport,
-  ],
-  midnight: [
-    [fc.integer({ min: 9, max: 30 })],
-    ({ app }, hours) => {
-      setClock(Date.now() + hours * HOUR_MS);
-      return outcomeOf(app.enterForeground());
+    ({ app, reference, startBulk, isBulkUnderWay }, rows, mode) => {
+      if (!isFullyRead(app.state()) || isBulkUnderWay()) return;
+      const before = reference.all();
+      const imported = {
+        ...(mode === 'merge' && before),
+        ...Object.fromEntries(rows.map(([day, value, text]) => [day, `${value} ${text}`])),
+      };
+      reference.allow(imported);
+      startBulk(app.preview(['date,status,note', ...rows].join('\n'), mode)(), (edited) => {
+        const now = reference.all();
+        const sourceOf = (day) => (edited.has(day) && (before[day] || now[day]) ? now : imported);
+        return Object.fromEntries(
+          DATES.map((day) => [day, sourceOf(day)[day]]).filter(([, day]) => day),
+        );
+      });
     },
   ],
-  travel: [
-    [fc.constantFrom(...ZONES)],
-    ({ app }, zone) => {
+  export: [1, [], (world) => world.startExport()],
+  deleteAll: [
+    1,
+    [],
+    (world) => {
+      if (world.isBulkUnderWay()) return;
+      world.damagedTexts = [];
+      world.reference.allowAnything();
+      world.startBulk(world.app.deleteAll(false), () => ({}));
+    },
+  ],
+  leave: [1, [], ({ app }) => void app.leaveForeground()],
+  returnLater: [
+    1,
+    [fc.integer({ min: 9, max: 30 }), fc.constantFrom(...ZONES)],
+    ({ app }, hours, zone) => {
       enterZone(zone);
-      return outcomeOf(app.enterForeground());
+      setClock(Date.now() + hours * HOUR_MS);
+      void app.enterForeground();
     },
   ],
-  failWrites: [[times], ({ phone }, count) => phone.fail(WRITES, count)],
+  rest: [3, [], (world) => world.rest()],
+  failWrites: [
+    3,
+    [
+      fc.constantFrom(
+        /(set|remove)Item/,
+        /Item entries:2027-0[34]/,
+        /(write|rename|remove)File/,
+        /removeFile|removeItem/,
+        /(set|write|rename|remove)[IF]/,
+      ),
+      times,
+    ],
+    ({ phone }, calls, count) => phone.fail(calls, count),
+  ],
+  fillUp: [1, [fc.integer({ min: 500, max: 1300 })], ({ phone }, size) => (phone.capacity = size)],
   heal: [
+    2,
     [],
     ({ app, phone }) => {
       phone.heal();
-      return outcomeOf(app.retryStorage());
+      void app.retryStorage();
     },
   ],
-  restart: [[], restart],
+  crash: [2, [], (world) => world.restart()],
   restartWithFailingReads: [
-    [
-      fc.constantFrom(/getItem/, /getItem entries:2027-03/, /getAllKeys/, /readFile/),
-      times,
-      fc.boolean(),
-    ],
-    (world, pattern, count, nullAfterError) => {
-      world.phone.fail(pattern, count);
-      world.phone.nullAfterError = nullAfterError;
-      return restart(world);
+    2,
+    [fc.constantFrom(/getItem/, /getItem entries:2027-03/, /getAllKeys/), times, fc.boolean()],
+    ({ phone, restart }, calls, count, forgets) =>
+      restart(() => {
+        phone.fail(calls, count);
+        phone.forgetsAfterError = forgets;
+      }),
+  ],
+  /** Leaves every entry whole, so nothing may go missing. */
+  damage: [
+    1,
+    [date],
+    (world, day) =>
+      world.restart(() => {
+        const { records } = world.phone;
+        if (!records.get(keyOf(day))?.endsWith('}') || world.phone.fileNames('recovery').length > 0)
+          return;
+        records.set(keyOf(day), `${records.get(keyOf(day))}?`);
+        world.damagedTexts.push(records.get(keyOf(day)));
+      }),
+  ],
+  /** Destroys a month or all of storage. The user goes on for a while, and then restores. */
+  disaster: [
+    1,
+    [fc.option(date, { freq: 2 }), date, status],
+    async (world, victim, day, value) => {
+      await recover(world);
+      if (world.app.state().safetyOffer) void world.app.discardSafetyCopy();
+      void world.app.leaveForeground();
+      await world.rest();
+      const expected = join(world.reference.all(), { [day]: `${value} ` });
+      const { records } = world.phone;
+      if (world.app.entries().length === 0) return;
+      await world.restart(() => (victim ? records.set(keyOf(victim), '{"20') : records.clear()));
+      world.damagedTexts = [];
+      mark(world, [day], value);
+      void world.app.acknowledgeDamage();
+      void world.app.leaveForeground();
+      await world.rest();
+      await recover(world);
+      world.startBulk(world.app.restoreSafetyCopy(), () => expected);
+      await world.rest();
     },
   ],
 };
 
-async function check({ app, phone, reference }) {
-  const { history, unreadable, saveFailed } = app.state();
-  reference.reveal(
-    (day) => history === 'loaded' && !unreadable.includes(`entries:${day.slice(0, 7)}`),
-  );
-  expect(plainDays(app.entries())).toEqual(reference.seen());
-
-  // With no banner up, everything counts as saved.
-  const savedOrLater = reference.versionsSinceSave(!saveFailed && unreadable.length === 0);
-  const durable = await durableDays(phone);
-  for (const day of DATES)
-    expect(savedOrLater.map((version) => version[day])).toContainEqual(durable[day]);
-
-  if (history === 'loaded' && !unreadable.includes('settings')) {
-    expect([...phone.pending.values()].map(({ at }) => at.getTime())).toEqual(
-      expectedReminders(reference.seen()),
-    );
-  }
-}
-
 const numRuns = Number(process.env.SEQUENCES ?? 150);
 
 test(
-  `no saved entry is lost and the pending reminders equal the plan, in ${numRuns} sequences`,
+  `nothing is lost in ${numRuns} sequences, and the pending reminders end equal to the plan`,
   async () => {
     const step = fc.oneof(
-      ...Object.entries(STEPS).map(([name, [args]]) => fc.tuple(fc.constant(name), ...args)),
+      ...Object.entries(STEPS).map(([name, [weight, args]]) => ({
+        weight,
+        arbitrary: fc.tuple(fc.constant(name), fc.constantFrom(0, 1, 3, 8, 15, 25, 40), ...args),
+      })),
     );
     const property = fc.asyncProperty(
+      fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 1, maxLength: 7 }),
       fc.array(step, { minLength: 1, maxLength: 25, size: 'max' }),
-      async (steps) => {
+      async (delays, steps) => {
         jest.clearAllTimers();
         enterZone('UTC');
         setClock('2027-03-29T09:10');
-        const phone = phoneWith([], { reminderEnabled: true });
-        const world = { phone, app: await runStore(phone), reference: createReference() };
-        for (const [name, ...args] of steps) {
-          await STEPS[name][1](world, ...args);
-          await settle();
-          await check(world);
+        const world = await createWorld(DATES, delays);
+        for (const [name, wait, ...args] of steps) {
+          await STEPS[name][2](world, ...args);
+          await settle(wait);
+          await world.check();
         }
+        await recover(world);
+        await world.check();
+        expect(plainDays(world.app.entries())).toEqual(world.reference.all());
+        expect([...world.phone.pending.values()].map(({ at }) => at.getTime()).sort()).toEqual(
+          expectedReminders(world.reference.all()),
+        );
       },
     );
-    await fc.assert(property, { seed: 1, numRuns });
+    await fc.assert(property, { seed: Number(process.env.SEED ?? 1), numRuns });
   },
   numRuns * 1000,
 );

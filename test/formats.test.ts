@@ -1,7 +1,9 @@
 // What a released version stored or exported must open, whole, for ever. Never edit these fixtures.
 import { readFileSync } from 'node:fs';
+import { SCHEMA_VERSION } from '../src/core/formats/migrations';
+import { UPDATE_NEEDED } from '../src/core/refusal';
 import { createPhone } from './fakePhone';
-import { phoneWith, runStore } from './runStore';
+import { outcomeOf, phoneWith, runStore } from './runStore';
 
 const fixture = (name) => readFileSync(`${__dirname}/fixtures/v1/${name}`, 'utf8');
 
@@ -50,5 +52,32 @@ describe('format version 1', () => {
     const app = await runStore(phoneWith());
     await app.importText(fixture('export.csv'));
     expect(app.entries().map(({ date, status, note }) => ({ date, status, note }))).toEqual(DAYS);
+  });
+});
+
+describe('data from a newer release', () => {
+  const NEWER = [{ ...ENTRIES[0], place: 'Leeds' }];
+
+  test('is never written over', async () => {
+    const phone = phoneWith(NEWER, { schemaVersion: SCHEMA_VERSION + 1, places: ['Leeds'] });
+    const app = await runStore(phone);
+    app.markToday('WFO');
+    expect(app.state()).toMatchObject({ newerFormat: true, message: { text: UPDATE_NEEDED } });
+    await outcomeOf(app.updateSettings({ themeMode: 'dark' }));
+    await outcomeOf(app.leaveForeground());
+    expect((await app.importText('2027-01-01,WFO')).message).toBe(UPDATE_NEEDED);
+    expect((await outcomeOf(app.deleteAll(true))).message).toBe(UPDATE_NEEDED);
+    expect(phone.callsTo(/^(set|remove|write)/)).toEqual([]);
+  });
+
+  test('keeps fields that were added without a new version', async () => {
+    const phone = phoneWith(NEWER, { places: ['Leeds'] });
+    const app = await runStore(phone);
+    app.markDays([NEWER[0].date], 'WFH');
+    await outcomeOf(app.updateSettings({ themeMode: 'dark' }));
+    expect([...phone.records.values()]).toEqual([
+      expect.stringMatching(/WFH.*Leeds/),
+      expect.stringMatching(/Leeds.*dark/),
+    ]);
   });
 });

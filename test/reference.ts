@@ -1,78 +1,85 @@
-// What the app should hold, written as plainly as possible. A day is [status, note].
+// What the app should hold, written as plainly as possible. A day is "status note".
 
 export const plainDays = (entries) =>
-  Object.fromEntries(entries.map(({ date, status, note = '' }) => [date, [status, note]]));
+  Object.fromEntries(entries.map(({ date, status, note = '' }) => [date, `${status} ${note}`]));
+
+export const partsOf = (day = ' ') => day.split(' ');
+
+const part = (days, isIn) =>
+  Object.fromEntries(Object.entries(days).filter(([date]) => isIn(date)));
+
+export const areSame = (a, b) => Object.keys({ ...a, ...b }).every((date) => a[date] === b[date]);
 
 /** Days that were set without seeing the stored ones win, and both notes are kept. */
-function join(stored, set) {
+export function join(stored, set) {
   const days = { ...stored };
-  for (const [date, [status, note]] of Object.entries(set)) {
-    days[date] = [status, [...new Set([stored[date]?.[1], note])].filter(Boolean).join('\n')];
+  for (const [date, day] of Object.entries(set)) {
+    const [status, note] = partsOf(day);
+    const notes = new Set([partsOf(stored[date])[1], note]);
+    days[date] = `${status} ${[...notes].filter(Boolean).join('\n')}`;
   }
   return days;
 }
 
-export function createReference() {
+const ANYTHING = Symbol();
+
+export function createReference(dates) {
   let seen = {};
   /** Stored days in months that have not been read. */
   let hidden = {};
-  let undo = null;
-  let versions = [{}];
+  /** What Undo or Redo would bring back. */
+  let other = {};
+  /** For each date, what a restart may find, oldest first. */
+  const allowed = Object.fromEntries(dates.map((date) => [date, [undefined]]));
+  const all = () => join(hidden, seen);
 
-  function change(edit) {
-    const next = { ...seen };
-    edit(next);
-    if (JSON.stringify(next) !== JSON.stringify(seen))
-      undo = { days: seen, until: Date.now() + 5000 };
-    seen = next;
+  function set(next) {
+    if (areSame(next, seen)) return;
+    [other, seen] = [seen, next];
+    allow(all());
   }
 
-  const markDays = (dates, status) =>
-    change((days) => dates.forEach((date) => (days[date] = [status, days[date]?.[1] ?? ''])));
+  function allow(days) {
+    for (const date of dates) allowed[date].push(days === ANYTHING ? days : days[date]);
+  }
 
   return {
+    all,
+    set,
     seen: () => seen,
-    markDays,
-    saveDay: (date, status, note) => change((days) => (days[date] = [status, note])),
+    swap: () => set(other),
+    allow,
+    allowAnything: () => allow(ANYTHING),
 
-    toggleDay(date, status) {
-      if (seen[date]?.[0] !== status) markDays([date], status);
-      else if (!seen[date][1]) change((days) => delete days[date]);
+    replace(days) {
+      [seen, hidden] = [days, {}];
+      allow(days);
     },
 
-    undo() {
-      if (undo && Date.now() < undo.until) seen = undo.days;
-      undo = null;
+    /** With no banner up and nothing under way, all that was entered counts as saved. */
+    countAsSaved() {
+      const days = all();
+      for (const date of dates) allowed[date] = [days[date]];
     },
 
-    importRows(rows, mode) {
-      seen = {
-        ...(mode === 'merge' && seen),
-        ...Object.fromEntries(rows.map(([date, ...day]) => [date, day])),
-      };
-      undo = null;
-    },
-
-    restart(stored) {
-      const possible = [...versions, join(hidden, seen)];
-      for (const date of Object.keys(Object.assign({}, stored, ...possible))) {
-        expect(possible.map((version) => version[date])).toContainEqual(stored[date]);
+    /** A day that has once reached storage never goes back to an older state. */
+    expectDurable(days) {
+      for (const date of dates) {
+        const at = allowed[date].findIndex((day) => day === ANYTHING || day === days[date]);
+        if (at < 0) expect({ [date]: [days[date]] }).toEqual({ [date]: allowed[date] });
+        allowed[date].splice(0, at);
       }
-      [seen, hidden, undo, versions] = [{}, stored, null, [stored]];
+    },
+
+    restart({ stored, waiting }) {
+      [seen, hidden, other] = [waiting, stored, waiting];
+      this.countAsSaved();
     },
 
     reveal(isRead) {
-      const part = (read) =>
-        Object.fromEntries(Object.entries(hidden).filter(([date]) => isRead(date) === read));
-      seen = join(part(true), seen);
-      if (undo) undo.days = join(part(true), undo.days);
-      hidden = part(false);
-    },
-
-    /** Every state since the last one that the app showed as saved. */
-    versionsSinceSave(savedNow) {
-      versions = [...(savedNow ? [] : versions), join(hidden, seen)];
-      return versions;
+      seen = join(part(hidden, isRead), seen);
+      other = join(part(hidden, isRead), other);
+      hidden = part(hidden, (date) => !isRead(date));
     },
   };
 }

@@ -36,23 +36,34 @@ export function finish(work) {
 export const phoneWith = (entries = [], settings = {}) =>
   createPhone(recordsFor(entries, settings));
 
-/** Starts the app without its screens. */
-export async function runStore(phone) {
+/** Launches the app without its screens, and waits for nothing. */
+export function launchStore(phone) {
   const { state, actions } = createAppStore(phone.launch());
-  await settle();
-  await outcomeOf(actions.enterForeground());
+
+  /** Gives what Confirm would do. */
+  function preview(text, mode = 'merge', withSettings = false) {
+    const parsed = finish(readImport(text, {}));
+    const plan = finish(planImport(state.getState().log, parsed, mode, new Date().toISOString()));
+    return () =>
+      actions.applyImport(plan, withSettings ? parsed.settings : undefined, () => undefined);
+  }
+
   return {
     ...actions,
+    preview,
+    subscribe: state.subscribe,
     state: state.getState,
     entries: () => allEntries(state.getState().log),
-    importText(text, mode = 'merge', withSettings = false) {
-      const { rows, settings } = finish(readImport(text, {}));
-      const plan = finish(planImport(state.getState().log, rows, mode, new Date().toISOString()));
-      return outcomeOf(
-        actions.applyImport(plan, withSettings ? settings : undefined, () => undefined),
-      );
-    },
+    importText: (...args) => outcomeOf(preview(...args)()),
   };
+}
+
+/** Starts the app without its screens, and lets it read its history. */
+export async function runStore(phone) {
+  const app = launchStore(phone);
+  await settle();
+  await outcomeOf(app.enterForeground());
+  return app;
 }
 
 /** The entries that a restart would find. */

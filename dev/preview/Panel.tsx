@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 import { toTimeKey } from '../../src/core/dates';
 import { formatWeekdayAndDay } from '../../src/core/wording';
+import { removeAll } from '../../src/storage/fileWrites';
 import type { AppStore } from '../../src/store/appStore';
 import { recordsFor, sampleEntries } from '../sampleData';
 import { files } from '../standIns/files';
@@ -12,7 +13,9 @@ import { styles } from './styles';
 async function reinstall(records: Record<string, string>) {
   await AsyncStorage.clear();
   for (const [key, text] of Object.entries(records)) await AsyncStorage.setItem(key, text);
-  for (const { name } of await files.list()) await files.remove(name);
+  for (const folder of [files.exports, files.recovery, files.safety]) {
+    await removeAll(folder, await folder.list());
+  }
   setAllowed(undefined);
   location.reload();
 }

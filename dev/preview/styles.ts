@@ -1,5 +1,5 @@
 import type { CSSProperties } from 'react';
-import { DEFAULT_SETTINGS } from '../../src/core/settings';
+import { DEFAULT_SETTINGS } from '../../src/core/formats/settingsRecord';
 import { buildTheme } from '../../src/theme/buildTheme';
 import { RADIUS, SIZE, SPACE } from '../../src/theme/scales';
 

@@ -1,10 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Files, FolderFile } from '../../src/types/services';
-
-// The browser's private file system survives a reload, as a phone's folder does.
-const folder = () => navigator.storage.getDirectory();
-
-const open = async (name: string) => (await (await folder()).getFileHandle(name)).getFile();
+import type { Files, Folder, FolderFile } from '../../src/types/services';
 
 const describe = (file: File): FolderFile => ({
   name: file.name,
@@ -13,34 +8,44 @@ const describe = (file: File): FolderFile => ({
   bytes: async () => new Uint8Array(await file.arrayBuffer()),
 });
 
-async function write(name: string, content: string | File) {
-  const handle = await (await folder()).getFileHandle(name, { create: true });
-  const stream = await handle.createWritable();
-  await stream.write(content);
-  await stream.close();
+/** The browser's private file system survives a reload, as a phone's folders do. */
+function folderNamed(folderName: string): Folder {
+  const directory = async () =>
+    (await navigator.storage.getDirectory()).getDirectoryHandle(folderName, { create: true });
+  const open = async (name: string) => (await (await directory()).getFileHandle(name)).getFile();
+  const remove = async (name: string) => (await directory()).removeEntry(name);
+
+  async function write(name: string, content: string | File) {
+    const handle = await (await directory()).getFileHandle(name, { create: true });
+    const stream = await handle.createWritable();
+    await stream.write(content);
+    await stream.close();
+  }
+
+  return {
+    async list() {
+      const names = await Array.fromAsync((await directory()).keys());
+      return (await Promise.all(names.map(open))).map(describe);
+    },
+    read: async (name) => describe(await open(name)).bytes(),
+    write,
+    async rename(name, newName) {
+      await write(newName, await open(name));
+      await remove(name);
+    },
+    remove,
+  };
 }
 
 export const files: Files = {
-  async list() {
-    const names = await Array.fromAsync((await folder()).keys());
-    return (await Promise.all(names.map(open))).map(describe);
-  },
-
-  read: async (name) => describe(await open(name)).bytes(),
-
-  write,
-
-  async rename(name, newName) {
-    await write(newName, await open(name));
-    await files.remove(name);
-  },
-
-  remove: async (name) => (await folder()).removeEntry(name),
+  exports: folderNamed('exports'),
+  recovery: folderNamed('recovery'),
+  safety: folderNamed('safety'),
 
   /** A download stands in for the share sheet. */
   async share(name) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(await open(name));
+    link.href = URL.createObjectURL(new Blob([(await files.exports.read(name)).slice()]));
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);

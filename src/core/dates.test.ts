@@ -1,6 +1,6 @@
 import { enterZone, ZONES } from '../../test/zones';
 import { daysOf, isRealDate, lengthOf, shiftDate, shiftMonth, weekdayOf } from './dates';
-import { dateAtPoint } from './monthGrid';
+import { dayAtPoint } from './monthGrid';
 
 test.each(ZONES)('every day of a leap year and the year before follows the last, in %s', (zone) => {
   enterZone(zone);
@@ -33,8 +33,8 @@ test('months step across years', () => {
 
 test('a point on the grid names the nearest day of the month', () => {
   // May 2027 starts on a Saturday and has six rows.
-  expect(dateAtPoint('2027-05', 1, 0.01, 0.2)).toBe('2027-05-03');
-  expect(dateAtPoint('2027-05', 0, 0.01, 0.2)).toBe('2027-05-02');
-  expect(dateAtPoint('2027-05', 1, -1, -1)).toBe('2027-05-01');
-  expect(dateAtPoint('2027-05', 1, 2, 2)).toBe('2027-05-31');
+  expect(dayAtPoint('2027-05', 1, 0.01, 0.2).date).toBe('2027-05-03');
+  expect(dayAtPoint('2027-05', 0, 0.01, 0.2).date).toBe('2027-05-02');
+  expect(dayAtPoint('2027-05', 1, -1, -1).date).toBe('2027-05-01');
+  expect(dayAtPoint('2027-05', 1, 2, 2).date).toBe('2027-05-31');
 });

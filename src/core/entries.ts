@@ -1,18 +1,16 @@
 import { STATUSES } from '../constants/statuses';
 import type { DateKey, DayEntry, Status, StatusCounts } from '../types/model';
-import { cleanNote } from './notes';
+import { cleanNote, joinNotes } from './notes';
 
 export const isStatus = (value: unknown): value is Status => STATUSES.includes(value as Status);
 
 export const isTimestamp = (value: unknown): value is string =>
   typeof value === 'string' && /^\d{4}-\d\d-\d\dT[\d:.]{5,18}(Z|[+-][\d:]{2,5})?$/.test(value);
 
-/** The one place that shapes an entry, so that an empty note is never stored. */
-export function makeEntry({ date, status, note, createdAt, updatedAt }: DayEntry): DayEntry {
+/** An empty note is never stored. Fields that this release does not know are kept. */
+export function makeEntry({ date, status, note, ...rest }: DayEntry): DayEntry {
   const text = cleanNote(note);
-  return text
-    ? { date, status, note: text, createdAt, updatedAt }
-    : { date, status, createdAt, updatedAt };
+  return text ? { date, status, note: text, ...rest } : { date, status, ...rest };
 }
 
 /** Keeps `createdAt`, and keeps the note unless the edit names one. */
@@ -22,6 +20,7 @@ export function editEntry(
   now: string,
 ): DayEntry {
   return makeEntry({
+    ...existing,
     date: edit.date,
     status: edit.status,
     note: edit.note ?? existing?.note,
@@ -39,9 +38,8 @@ export const hasSameContent = (a: DayEntry, b: DayEntry) =>
  */
 export function mergeUnseen(stored?: DayEntry, made?: DayEntry | null): DayEntry | null {
   if (!stored || !made) return made ?? stored ?? null;
-  const notes = new Set([stored.note, made.note].filter(Boolean));
-  const note = [...notes].join('\n');
-  return makeEntry({ ...made, note, createdAt: stored.createdAt });
+  const note = joinNotes(stored.note, made.note);
+  return makeEntry({ ...stored, ...made, note, createdAt: stored.createdAt });
 }
 
 export function countStatuses(entries: readonly DayEntry[]): StatusCounts {

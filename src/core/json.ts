@@ -1,4 +1,10 @@
-export const isObject = (value: unknown): value is Record<string, unknown> =>
+export type Fields = Record<string, unknown>;
+
+export const byteLength = (text: string) => new TextEncoder().encode(text).length;
+
+export const isSameJson = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+export const isObject = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Gives undefined for text that is not JSON. */

@@ -8,6 +8,10 @@ const FLAG_HALF = /^[\u{1F1E6}-\u{1F1FF}]$/u;
 /** A note of spaces is no note, and a line break is stored one way. */
 export const cleanNote = (text = '') => (text.trim() ? text.replace(/\r\n?/g, '\n') : undefined);
 
+/** For a note that was typed without seeing the day's own: neither is lost. */
+export const joinNotes = (unseen?: string, typed?: string) =>
+  [...new Set([unseen, typed].filter(Boolean))].join('\n');
+
 /** Cuts a note to the limit between two visible characters. Hermes has no Intl.Segmenter. */
 export function shortenNote(note: string, limit = MAX_NOTE_LENGTH): string {
   if (note.length <= limit) return note;

@@ -1,4 +1,5 @@
-import { assignColor, DEFAULT_SETTINGS, toggleWorkday, validSettings } from './settings';
+import { DEFAULT_SETTINGS, validSettings } from './formats/settingsRecord';
+import { assignColor, toggleWorkday } from './settings';
 
 const { statusColors } = DEFAULT_SETTINGS;
 

@@ -43,12 +43,13 @@ export function formatRange({ start, end }: DateRange): string {
   return `${from(start, 'short')} – ${formatDate(end, 'short')}`;
 }
 
-/** "today", "yesterday", "tomorrow", or "Fri 12 Mar". */
+/** "today", "yesterday", "tomorrow", "Fri 12 Mar", or in another year "Fri 12 Mar 2027". */
 export function formatRelativeDay(date: DateKey, today: DateKey): string {
   if (date === today) return 'today';
   if (date === shiftDate(today, -1)) return 'yesterday';
   if (date === shiftDate(today, 1)) return 'tomorrow';
-  return formatWeekdayAndDay(date, 'short');
+  const day = formatWeekdayAndDay(date, 'short');
+  return yearOf(date) === yearOf(today) ? day : `${day} ${yearOf(date)}`;
 }
 
 export function formatTime(time: string, uses24Hours: boolean): string {

@@ -7,7 +7,8 @@ const SHORT_SCREEN = 730;
 export function useLayout() {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const compact = frame.height - insets.top - insets.bottom < SHORT_SCREEN;
+  const safeHeight = frame.height - insets.top - insets.bottom;
+  const compact = safeHeight < SHORT_SCREEN;
   return {
     insets,
     compact,
@@ -15,6 +16,8 @@ export function useLayout() {
     /** The width of a card. */
     width: Math.min(frame.width - insets.left - insets.right, SIZE.content) - 2 * SPACE.lg,
     height: frame.height,
+    safeHeight,
+    statusButtonHeight: compact ? 52 : 76,
     tabBarHeight: SIZE.tabBar + insets.bottom,
     titleHeight: SIZE.touch + (compact ? SPACE.sm : SPACE.lg),
   };

@@ -10,7 +10,7 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { TargetSheet } from '../screens/target/TargetSheet';
 import { YearScreen } from '../screens/year/YearScreen';
-import { areSettingsKnown } from '../store/state';
+import { areSettingsKnown } from '../storage/snapshot';
 import { ReduceMotionContext } from '../theme/useMotion';
 import { useTheme } from '../theme/useTheme';
 import type { StackRoutes } from '../types/routes';

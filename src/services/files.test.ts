@@ -2,16 +2,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { textOfFile } from '../core/transfer/readImport';
-import { createFolder } from '../store/folder';
+import { createExportFolder } from '../storage/exportFolder';
+import { createPrivateText } from '../storage/privateText';
 import { files } from './files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 test('an export is written, listed, shared with its type, and removed', async () => {
-  const name = await createFolder(files).writeExport('csv', 'Café 🎉', new Date(2027, 2, 18));
-  const listed = await files.list();
+  const name = await createExportFolder(files.exports).writeExport(
+    'dayperch-2027-03-18',
+    'csv',
+    'Café 🎉',
+  );
+  const listed = await files.exports.list();
   expect(listed).toMatchObject([{ name: 'dayperch-2027-03-18.csv', size: 10 }]);
   expect(await textOfFile(listed[0])).toBe('Café 🎉');
   await files.share(name);
@@ -19,8 +25,15 @@ test('an export is written, listed, shared with its type, and removed', async ()
     mimeType: 'text/csv',
     UTI: 'public.comma-separated-values-text',
   });
-  await files.remove(name);
-  expect(await files.list()).toEqual([]);
+  await files.exports.remove(name);
+  expect(await files.exports.list()).toEqual([]);
+});
+
+test('the safety copy lies outside the folder that the phone backs up, and is never listed', async () => {
+  await createPrivateText(files.safety).write('days');
+  const home = Platform.OS === 'ios' ? Paths.cache : Paths.document;
+  expect(new File(home, '.safety', '1.json').exists).toBe(true);
+  expect(await files.exports.list()).toEqual([]);
 });
 
 test('a picked file is measured itself, and its copy is deleted afterwards', async () => {

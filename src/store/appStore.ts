@@ -1,70 +1,58 @@
-import { SETTINGS_KEY } from '../core/records';
-import type { Settings } from '../types/model';
+import { monthOf, shiftMonth } from '../core/dates';
+import { createLogbook } from '../storage/logbook';
 import type { Services } from '../types/services';
 import { createEntryActions } from './entryActions';
-import { createPersistence } from './persistence';
+import { createFillActions } from './fillActions';
 import { createReminders } from './reminders';
-import { createState, readClock, type AppState } from './state';
+import { createState, refreshToday } from './state';
+import { createSteps, type Steps } from './steps';
 import { createTransferActions } from './transferActions';
 
 /** Builds the app's state and actions on the given services, and starts reading storage. */
 export function createAppStore(services: Services) {
   const state = createState();
-  const persistence = createPersistence(state, services);
-  const entryActions = createEntryActions(state, persistence, services.device);
-
-  function updateSettings(patch: Partial<Settings>) {
-    state.setState(({ settings, damaged }) => ({
-      settings: { ...settings, ...patch },
-      // Once the user sets them, the settings are theirs again and not stand-ins.
-      damaged: damaged.filter((key) => key !== SETTINGS_KEY),
-    }));
-    return persistence.save([SETTINGS_KEY]);
-  }
-
-  function refreshToday() {
-    const clock = readClock();
-    const { today, minute } = state.getState();
-    if (clock.today !== today || clock.minute !== minute) state.setState(clock);
-    return clock.today;
-  }
-
+  // The one place where storage's results become state.
+  const logbook = createLogbook(services, {
+    onSnapshot: (snapshot) => state.setState(snapshot),
+    onReveal: (stored) => steps.rebase(stored),
+    onReplace: () => steps.forget(),
+  });
+  const steps: Steps = createSteps(state, logbook, services.device);
+  const entryActions = createEntryActions(state, steps);
   const reminders = createReminders({
     state,
-    persistence,
-    updateSettings,
+    logbook,
     notifier: services.notifier,
     markDays: entryActions.markDays,
   });
 
   const actions = {
     ...entryActions,
+    ...createFillActions(state, steps, entryActions),
+    ...steps.actions,
     ...reminders.actions,
-    ...createTransferActions({ state, persistence, updateSettings, files: services.files }),
-    updateSettings,
-    refreshToday,
+    ...createTransferActions(state, logbook, services.files),
+    updateSettings: logbook.changeSettings,
+    retryStorage: logbook.catchUp,
+    giveUpUnreadable: logbook.giveUpUnreadable,
+    acknowledgeDamage: logbook.acknowledgeDamage,
+    restoreSafetyCopy: logbook.restoreSafetyCopy,
+    discardSafetyCopy: logbook.discardSafetyCopy,
+    refreshToday: () => refreshToday(state),
     answerReminder: reminders.answer,
-    retryStorage: persistence.catchUp,
-
-    previewFill: (fillPreview: AppState['fillPreview']) => state.setState({ fillPreview }),
-
-    /** Rewrites the damaged records clean, so that the user is told only once. */
-    acknowledgeDamage() {
-      void persistence.save(state.getState().damaged);
-      state.setState({ damaged: [] });
-    },
 
     /** Runs once the first screen has painted, and on each return to the app. */
     async enterForeground() {
-      refreshToday();
-      await persistence.catchUp();
+      refreshToday(state);
+      await logbook.catchUp();
       await reminders.refresh();
     },
 
-    leaveForeground: () => persistence.save(),
+    leaveForeground: logbook.secure,
   };
 
-  void persistence.start();
+  const month = monthOf(state.getState().today);
+  void logbook.start([month, shiftMonth(month, -1)]);
   return { state, actions, services };
 }
 

@@ -1,91 +1,87 @@
-import { UNDO_MS } from '../constants/limits';
-import { STATUS_INFO } from '../constants/statuses';
-import { daysOfMonth, monthOf } from '../core/dates';
+import { DOUBLE_TAP_MS } from '../constants/limits';
+import { describeMark, nameDays } from '../core/changeWording';
 import { editEntry, hasSameContent } from '../core/entries';
-import { applyChanges, changesFor, entryOn } from '../core/log';
-import { keyOfMonth } from '../core/records';
-import { capitalize, counted, formatRelativeDay } from '../core/wording';
-import type { Changes, DateKey, MonthKey, Status, UndoAction } from '../types/model';
-import type { Device } from '../types/services';
-import type { Persistence } from './persistence';
-import type { StateStore } from './state';
+import { changesFor, entryOn } from '../core/log';
+import { capitalize } from '../core/wording';
+import type { DateKey, FillMode, Status } from '../types/model';
+import { refreshToday, type StateStore } from './state';
+import type { Steps } from './steps';
 
-export function createEntryActions(state: StateStore, persistence: Persistence, device: Device) {
-  let undoTimer: ReturnType<typeof setTimeout> | undefined;
+/** The days of a clearing that was held back, because it would take notes and the user must agree. */
+export type HeldBack = readonly DateKey[] | void;
+
+export function createEntryActions(state: StateStore, steps: Steps) {
+  let lastTap: string | undefined;
+  let tapTimer: ReturnType<typeof setTimeout> | undefined;
   const entryAt = (date: DateKey) => entryOn(state.getState().log, date);
-  const nameOf = (date: DateKey) => formatRelativeDay(date, state.getState().today);
-  const markedAs = (subject: string, status: Status) =>
-    `${capitalize(subject)} marked as ${STATUS_INFO[status].words}`;
+  const nameOf = (...dates: DateKey[]) => nameDays(dates, state.getState().today);
 
-  function commit(changes: Changes, undo: UndoAction | null) {
-    state.setState(({ log }) => ({ log: applyChanges(log, changes), undo }));
-    void persistence.save(Object.keys(changes).map((date) => keyOfMonth(monthOf(date))));
-  }
-
-  /** One gesture is one change, with one Undo that replaces the one before. */
-  function change(changes: Changes, message: string) {
-    const previous = changesFor(Object.keys(changes), entryAt);
-    const undo = { message, previous, expiresAt: Date.now() + UNDO_MS };
-    commit(changes, undo);
-    clearTimeout(undoTimer);
-    undoTimer = setTimeout(() => state.setState({ undo: null }), UNDO_MS);
-    if (state.getState().settings.hapticsEnabled) device.tapFeedback();
+  function isSecondTap(tap: string) {
+    if (tap === lastTap) return true;
+    lastTap = tap;
+    clearTimeout(tapTimer);
+    tapTimer = setTimeout(() => (lastTap = undefined), DOUBLE_TAP_MS);
+    return false;
   }
 
   /** Sets days and keeps their notes. Never clears one. */
-  function markDays(dates: readonly DateKey[], status: Status) {
+  function markDays(dates: readonly DateKey[], status: Status, { countReplaced = false } = {}) {
     const differing = dates.filter((date) => entryAt(date)?.status !== status);
-    const [first] = differing;
-    if (!first) return;
+    if (differing.length === 0) return;
     const now = new Date().toISOString();
-    change(
+    const replaced = countReplaced ? differing.filter(entryAt).length : 0;
+    steps.change(
       changesFor(differing, (date) => editEntry(entryAt(date), { date, status }, now)),
-      markedAs(differing.length === 1 ? nameOf(first) : counted(differing.length, 'day'), status),
+      describeMark(differing, status, state.getState().today) +
+        (replaced > 0 ? `, ${replaced} replaced` : ''),
     );
+  }
+
+  function clearDays(dates: readonly DateKey[], { notesToo = false } = {}): HeldBack {
+    const marked = dates.filter(entryAt);
+    if (!notesToo && marked.some((date) => entryAt(date)?.note)) return marked;
+    if (marked.length === 0) return steps.say('Nothing to clear there');
+    steps.change(
+      changesFor(marked, () => null),
+      `${capitalize(nameOf(...marked))} cleared`,
+    );
+  }
+
+  /** Sets a day, or clears it if it has that status. */
+  function toggleDay(date: DateKey, mode: FillMode, { countReplaced = false } = {}): HeldBack {
+    if (isSecondTap(date + mode)) return;
+    if (mode === 'CLEAR' || entryAt(date)?.status === mode) return clearDays([date]);
+    markDays([date], mode, { countReplaced });
   }
 
   return {
     markDays,
+    clearDays,
+    toggleDay,
+    isSecondTap,
 
-    /** Sets a day, or clears it if it has that status. A day with a note is never cleared here. */
-    toggleDay(date: DateKey, status: Status): 'done' | 'hasNote' {
-      const entry = entryAt(date);
-      if (entry?.status !== status) markDays([date], status);
-      else if (entry.note) return 'hasNote';
-      else change({ [date]: null }, `${capitalize(nameOf(date))} cleared`);
-      return 'done';
-    },
-
-    fillWeekday(month: MonthKey, weekday: number, status: Status) {
-      const unmarked = daysOfMonth(month).filter(
-        (day) => day.weekday === weekday && !entryAt(day.date),
-      );
-      markDays(
-        unmarked.map(({ date }) => date),
-        status,
-      );
+    markToday(status: Status): HeldBack {
+      const shown = state.getState().today;
+      const today = refreshToday(state);
+      if (today === shown) return toggleDay(today, status);
+      // Midnight has passed unseen. The buttons showed another day, so the tap cannot mean "clear".
+      if (!isSecondTap(today + status)) markDays([today], status);
     },
 
     saveDay(date: DateKey, status: Status, note: string) {
       const existing = entryAt(date);
       const entry = editEntry(existing, { date, status, note }, new Date().toISOString());
       if (existing && hasSameContent(existing, entry)) return;
-      const noteOnly = `Note ${entry.note ? 'saved' : 'removed'} for ${nameOf(date)}`;
-      change(
+      steps.change(
         { [date]: entry },
-        existing?.status === status ? noteOnly : markedAs(nameOf(date), status),
+        existing?.status === status
+          ? `Note ${entry.note ? 'saved' : 'removed'} for ${nameOf(date)}`
+          : describeMark([date], status, state.getState().today),
       );
     },
 
     deleteDay(date: DateKey) {
-      change({ [date]: null }, `Entry deleted for ${nameOf(date)}`);
-    },
-
-    undo() {
-      const { undo } = state.getState();
-      // Timers sleep in the background, so the expiry is checked here too.
-      if (undo && Date.now() <= undo.expiresAt) commit(undo.previous, null);
-      else state.setState({ undo: null });
+      steps.change({ [date]: null }, `Entry deleted for ${nameOf(date)}`);
     },
   };
 }

@@ -88,7 +88,7 @@ describe('a reminder’s button', () => {
     const { app } = await remindedApp();
     await outcomeOf(app.answerReminder({ day: '2027-03-10', status: 'WFO' }));
     expect(app.entries()).toMatchObject([{ date: '2027-03-10', status: 'WFO' }]);
-    expect(app.state().undo.message).toBe('Yesterday marked as work from office');
+    expect(app.state().message.text).toBe('Yesterday marked as work from office');
   });
 
   test.each(['WFO', 'WFH'])(

@@ -1,24 +1,22 @@
 import { monthOf } from '../core/dates';
 import { entryOn } from '../core/log';
-import { keyOfMonth } from '../core/records';
 import { planReminders, REMINDER_TEXT } from '../core/reminderPlan';
-import type { Settings } from '../types/model';
+import type { Logbook } from '../storage/logbook';
+import { createQueue, pause, succeeds } from '../storage/queue';
+import { areSettingsKnown, isMonthKnown } from '../storage/snapshot';
 import type { Notifier, ReminderResponse } from '../types/services';
 import type { EntryActions } from './entryActions';
-import type { Persistence } from './persistence';
-import { createQueue, pause, succeeds } from './queue';
-import { areSettingsKnown, isMonthUnreadable, type StateStore } from './state';
+import type { StateStore } from './state';
 
 interface Parts {
   state: StateStore;
   notifier: Notifier;
-  persistence: Persistence;
+  logbook: Logbook;
   markDays: EntryActions['markDays'];
-  updateSettings(patch: Partial<Settings>): unknown;
 }
 
 /** The one place that applies the reminder plan and answers reminders. */
-export function createReminders({ state, notifier, persistence, markDays, updateSettings }: Parts) {
+export function createReminders({ state, notifier, logbook, markDays }: Parts) {
   const enqueue = createQueue();
   /** The plan that the phone is known to hold, as text. */
   let applied: string | undefined;
@@ -26,7 +24,7 @@ export function createReminders({ state, notifier, persistence, markDays, update
 
   function refuse() {
     state.setState({ permissionDenied: true });
-    updateSettings({ reminderEnabled: false });
+    void logbook.changeSettings({ reminderEnabled: false });
   }
 
   async function applyPlan() {
@@ -58,7 +56,15 @@ export function createReminders({ state, notifier, persistence, markDays, update
 
   state.subscribe((now, before) => {
     if (now.settings !== before.settings) applied = undefined;
-    const inputs = ['log', 'settings', 'today', 'history', 'unreadable', 'damaged'] as const;
+    const inputs = [
+      'log',
+      'settings',
+      'today',
+      'history',
+      'unreadable',
+      'damaged',
+      'safetyOffer',
+    ] as const;
     if (inputs.some((input) => now[input] !== before[input])) replan();
   });
 
@@ -75,10 +81,10 @@ export function createReminders({ state, notifier, persistence, markDays, update
 
     async answer({ day, status }: ReminderResponse) {
       const month = monthOf(day);
-      await persistence.load([keyOfMonth(month)]);
+      await logbook.loadMonth(month);
       const current = state.getState();
       // A button never overwrites, so a day that cannot be checked is left alone.
-      const isUnmarked = !entryOn(current.log, day) && !isMonthUnreadable(current, month);
+      const isUnmarked = !entryOn(current.log, day) && isMonthKnown(current, month);
       if (status && isUnmarked) markDays([day], status);
       state.setState({ openedReminder: { day } });
     },
@@ -87,7 +93,7 @@ export function createReminders({ state, notifier, persistence, markDays, update
       async enableReminder() {
         if (!(await notifier.requestPermission().catch(() => false))) return refuse();
         state.setState({ permissionDenied: false });
-        updateSettings({ reminderEnabled: true });
+        void logbook.changeSettings({ reminderEnabled: true });
       },
       sendTestReminder: () => notifier.showNow(state.getState().today, REMINDER_TEXT),
       openSystemSettings: () => succeeds(notifier.openSystemSettings()),

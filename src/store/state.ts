@@ -1,28 +1,24 @@
 import { createStore, type StoreApi } from 'zustand';
 import { toDateKey } from '../core/dates';
-import { isEmpty } from '../core/log';
-import { describeRecords, keyOfMonth, SETTINGS_KEY } from '../core/records';
-import { DEFAULT_SETTINGS } from '../core/settings';
-import type { DateKey, Log, MonthKey, Settings, Status, UndoAction } from '../types/model';
+import { FIRST_SNAPSHOT, type Snapshot } from '../storage/snapshot';
+import type { DateKey, FillMode } from '../types/model';
 
-export interface AppState {
-  /** The settings and the months around today have been read, or have failed to. */
-  ready: boolean;
-  /** Whether `log` holds every month. `failed`: storage could not even be listed. */
-  history: 'loading' | 'loaded' | 'failed';
+/** What the snackbar says, and offers. A new object each time. */
+export interface Message {
+  text: string;
+  action?: 'undo' | 'redo';
+  expiresAt: number;
+}
+
+export interface AppState extends Snapshot {
   today: DateKey;
   /** The start of the minute in which the clock was last read, in ms. */
   minute: number;
-  log: Log;
-  settings: Settings;
-  /** Keys of the records whose read failed. They are never written over. */
-  unreadable: readonly string[];
-  /** Keys of the damaged records that the user has yet to acknowledge. */
-  damaged: readonly string[];
-  saveFailed: boolean;
-  undo: UndoAction | null;
+  message: Message | null;
+  /** Quick fill has a gesture that can be taken back. */
+  canStepBack: boolean;
   /** The days under a Quick fill drag that has not ended. */
-  fillPreview: { dates: readonly DateKey[]; status: Status } | null;
+  fillPreview: { dates: readonly DateKey[]; mode: FillMode } | null;
   permissionDenied: boolean;
   /** The last reminder that the user opened. A new object for each tap. */
   openedReminder: { day: DateKey } | null;
@@ -39,32 +35,19 @@ export function readClock() {
 
 export const createState = (): StateStore =>
   createStore<AppState>(() => ({
-    ready: false,
-    history: 'loading',
+    ...FIRST_SNAPSHOT,
     ...readClock(),
-    log: {},
-    settings: DEFAULT_SETTINGS,
-    unreadable: [],
-    damaged: [],
-    saveFailed: false,
-    undo: null,
+    message: null,
+    canStepBack: false,
     fillPreview: null,
     permissionDenied: false,
     openedReminder: null,
   }));
 
-/** Names what could not be read, or is empty when everything could. */
-export const describeUnreadable = ({ history, unreadable }: AppState) =>
-  history === 'failed' ? 'your saved days' : describeRecords(unreadable);
-
-/** In such a month, a day only looks unmarked. */
-export const isMonthUnreadable = ({ unreadable }: AppState, month: MonthKey) =>
-  unreadable.includes(keyOfMonth(month));
-
-/** True only once it is certain: an unread month may hold entries. */
-export const hasNoEntries = (state: AppState) =>
-  state.history === 'loaded' && state.unreadable.length === 0 && isEmpty(state.log);
-
-/** False while `settings` holds defaults in place of the user's own. */
-export const areSettingsKnown = ({ ready, unreadable, damaged }: AppState) =>
-  ready && !unreadable.includes(SETTINGS_KEY) && !damaged.includes(SETTINGS_KEY);
+/** Reads the clock afresh, and gives today's date. */
+export function refreshToday(state: StateStore) {
+  const clock = readClock();
+  const { today, minute } = state.getState();
+  if (clock.today !== today || clock.minute !== minute) state.setState(clock);
+  return clock.today;
+}

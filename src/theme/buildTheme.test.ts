@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../core/settings';
+import { DEFAULT_SETTINGS } from '../core/formats/settingsRecord';
 import { buildTheme } from './buildTheme';
 import { contrast } from './color';
 import { ACCENTS, SWATCHES } from './palette';

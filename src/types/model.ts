@@ -1,5 +1,8 @@
 export type Status = 'WFH' | 'WFO' | 'LEAVE' | 'OTHER';
 
+/** What Quick fill does to the days that it touches. */
+export type FillMode = Status | 'CLEAR';
+
 /** A local calendar date, `YYYY-MM-DD`. These sort and compare as text. */
 export type DateKey = string;
 
@@ -29,12 +32,6 @@ export type Changes = Readonly<Record<DateKey, DayEntry | null>>;
 
 export type StatusCounts = Record<Status, number>;
 
-export interface UndoAction {
-  message: string;
-  previous: Changes;
-  expiresAt: number;
-}
-
 export interface OfficeTarget {
   unit: 'daysPerWeek' | 'percent';
   value: number;
@@ -55,6 +52,12 @@ export interface Settings {
   officeTarget?: OfficeTarget;
   onboardingDone: boolean;
   schemaVersion: number;
+}
+
+/** All that the user has entered. */
+export interface Contents {
+  log: Log;
+  settings: Settings;
 }
 
 export interface Reminder {

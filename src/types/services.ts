@@ -45,8 +45,7 @@ interface PickedFile extends ReadableFile {
   release(): void;
 }
 
-/** The app's import and export folder, and the ways in and out of it. */
-export interface Files {
+export interface Folder {
   list(): Promise<FolderFile[]>;
   read(name: string): Promise<Uint8Array>;
   /** Not atomic: a failure can leave part of the text behind. */
@@ -54,6 +53,17 @@ export interface Files {
   /** Rejects when the new name is taken. */
   rename(name: string, newName: string): Promise<void>;
   remove(name: string): Promise<void>;
+}
+
+/** The app's folders, and the ways in and out of the app. */
+export interface Files {
+  /** Exports and backups, which the user can list, share and delete. */
+  exports: Folder;
+  /** Private. The system never clears it. */
+  recovery: Folder;
+  /** Private, and outside the phone's cloud backup. */
+  safety: Folder;
+  /** Shares a file in `exports`. */
   share(name: string): Promise<void>;
   /** Resolves to null when the user cancels. */
   pick(): Promise<PickedFile | null>;

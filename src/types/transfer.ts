@@ -30,6 +30,8 @@ export interface ImportRow {
   status: Status;
   /** Absent when the file has no notes at all, which keeps the existing ones. */
   note?: string;
+  /** What the app's own export holds of a note past the limit. */
+  noteRest?: string;
   createdAt?: string;
   updatedAt?: string;
 }

@@ -11,6 +11,7 @@ import {
   day,
   fire,
   markedDays,
+  paste,
   pickMoment,
   press,
   rest,
@@ -70,6 +71,13 @@ describe('past midnight', () => {
     },
   );
 
+  test('Quick fill stays on its month', async () => {
+    await markedLateOn31March();
+    await press('Quick fill');
+    await returnToApp();
+    expect(day('2027-03-31')).toHaveAccessibleName(/office$/);
+  });
+
   test.each([
     ['on return', returnToApp],
     ['within a minute', () => act(() => settle(60_000))],
@@ -94,10 +102,12 @@ test('unreadable settings and months show a banner and no onboarding, until Retr
 
 test('a failed save keeps the day and its banner until Retry works', async () => {
   const phone = await runApp(phoneWith());
-  phone.fail(/setItem/, 2);
+  phone.fail(/setItem/, 4);
   await tap('today-WFO');
   await act(() => settle(10_000));
+  await press('Retry');
   expect(screen.getByText("Couldn't save, try again")).toBeVisible();
+  expect(screen.getByText(/Tried again once/)).toBeVisible();
   await press('Retry');
   expect([
     screen.queryByText("Couldn't save, try again"),
@@ -187,12 +197,8 @@ test('the reminder follows a new time, shown in the phone’s twelve hours', asy
 
 test('a second tap on Confirm does nothing', async () => {
   const phone = await runApp(phoneWith([entry('2027-03-01', 'WFO')]));
-  await tap('tab-settings');
-  await tap('open-import');
-  await press('Paste text');
-  await fire(screen.getByTestId('import-text'), 'changeText', '2027-03-01,WFH');
-  await press('Preview');
+  await paste('2027-03-01,WFH');
   const confirm = button('Confirm');
   await rest(() => [confirm, confirm].forEach((target) => fireEvent.press(target)));
-  expect([phone.folder.size, storedStatus(phone, '2027-03-01')]).toEqual([1, 'WFH']);
+  expect([phone.folders.exports.size, storedStatus(phone, '2027-03-01')]).toEqual([1, 'WFH']);
 });

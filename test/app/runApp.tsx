@@ -82,3 +82,15 @@ export async function pickMoment(label, moment) {
   );
   return press(label);
 }
+
+export const type = (testId, text) => fire(screen.getByTestId(testId), 'changeText', text);
+export const tick = (name) => fire(screen.getByRole('checkbox', { name }), 'press');
+export const stored = (phone, key) => JSON.parse(phone.records.get(key) ?? '{}');
+
+export async function paste(text) {
+  await tap('tab-settings');
+  await tap('open-import');
+  await press('Paste text');
+  await type('import-text', text);
+  await press('Preview');
+}

@@ -1,10 +1,10 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { spokenStatus } from '../../core/wording';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme/scales';
-import type { Status } from '../../types/model';
+import type { FillMode, Status } from '../../types/model';
 import { Tile } from './Tile';
 
 interface Props {
@@ -13,12 +13,17 @@ interface Props {
   onPress(status: Status): void;
 }
 
-export function StatusButtons({ value, ...rest }: Props & { value: Status | undefined }) {
+export function StatusButtons({
+  value,
+  children,
+  ...rest
+}: PropsWithChildren<Props & { value: FillMode | undefined }>) {
   return (
     <View style={styles.row}>
       {STATUSES.map((status) => (
         <StatusButton key={status} status={status} selected={status === value} {...rest} />
       ))}
+      {children}
     </View>
   );
 }
@@ -27,7 +32,7 @@ const StatusButton = memo(function StatusButton(
   props: Props & { status: Status; selected: boolean },
 ) {
   const { name, status, selected, onPress } = props;
-  const { compact } = useLayout();
+  const { statusButtonHeight } = useLayout();
   return (
     <Tile
       testID={`${name}-${status}`}
@@ -35,7 +40,7 @@ const StatusButton = memo(function StatusButton(
       label={STATUS_INFO[status].label}
       spokenLabel={spokenStatus(status)}
       hue={status}
-      height={compact ? 52 : 76}
+      height={statusButtonHeight}
       selected={selected}
       onPress={() => onPress(status)}
     />

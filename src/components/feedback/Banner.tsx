@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACE } from '../../theme/scales';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { CloseButton } from '../controls/IconButton';
@@ -10,39 +10,51 @@ import { PillButton } from '../controls/PillButton';
 interface Props {
   title: string;
   detail?: string;
-  action?: { label: string; onPress(): void };
+  tone?: keyof typeof TONES;
+  /** The first is the one to take. */
+  actions?: readonly { label: string; onPress(): void }[];
   onDismiss?(): void;
 }
 
-/** Something went wrong, and what to do about it. */
-export function Banner({ title, detail, action, onDismiss }: Props) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  useAnnouncement(title, { atOnce: true });
+const TONES = {
+  fault: { hue: 'danger', icon: 'alert-circle', role: 'alert' },
+  offer: { hue: 'accent', icon: 'shield-checkmark', role: 'alert' },
+  done: { hue: 'accent', icon: 'checkmark-circle', role: 'status' },
+} as const;
+
+/** Something that the user has to know, and what to do about it. */
+export function Banner({ title, detail, tone = 'fault', actions = [], onDismiss }: Props) {
+  const { hue, icon, role } = TONES[tone];
+  const { tint, ink } = useTheme().hues[hue];
+  useAnnouncement(detail ? `${title}. ${detail}` : title, { atOnce: true });
   return (
-    <View role="alert" style={styles.banner}>
-      <Icon name="alert-circle" size={22} color={colors.danger} style={styles.icon} />
+    <View role={role} style={[styles.banner, { backgroundColor: tint }]}>
+      <Icon name={icon} size={22} color={ink} style={styles.icon} />
       <View style={styles.body}>
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
           {detail !== undefined && <Text variant="caption">{detail}</Text>}
         </View>
-        {action && <PillButton filled {...action} />}
+        <View style={styles.actions}>
+          {actions.map((action, index) => (
+            <PillButton key={index} filled={index === 0} {...action} />
+          ))}
+        </View>
       </View>
       {onDismiss && <CloseButton label="Dismiss" onPress={onDismiss} />}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ hues }) => ({
+const styles = StyleSheet.create({
   banner: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.button,
-    backgroundColor: hues.danger.tint,
   },
   icon: { marginTop: 10 },
   body: {
@@ -53,4 +65,5 @@ const useStyles = themedStyles(({ hues }) => ({
     columnGap: SPACE.sm,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 11, gap: 2 },
-}));
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACE.sm },
+});

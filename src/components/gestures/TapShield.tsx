@@ -1,17 +1,18 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../constants/limits';
 
-const DOUBLE_TAP_MS = 300;
+const MOUNTING = Symbol();
 
 /**
- * Covers its parent for a moment after it mounts. Where one tap puts another control under the
- * finger, the second half of a double tap lands here and not on that control.
+ * Covers its parent for a moment each time `after` changes or, without one, when it mounts. Where a
+ * tap puts another control under the finger, the second half of a double tap lands here instead.
  */
-export function TapShield() {
-  const [up, setUp] = useState(true);
+export function TapShield({ after = MOUNTING }: { after?: unknown }) {
+  const [settledOn, settleOn] = useState(after === MOUNTING ? undefined : after);
   useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => settleOn(after), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return up && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  }, [after]);
+  return settledOn !== after && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }

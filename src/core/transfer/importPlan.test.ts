@@ -7,7 +7,7 @@ import { readImport } from './readImport';
 
 const NOW = '2027-03-18T09:00:00.000Z';
 const LOG = toLog(days('2027-03', { WFO: [1, 2, 3] }, { 1: 'First', 3: 'Third' }));
-const plan = (text, mode) => finish(planImport(LOG, finish(readImport(text, {})).rows, mode, NOW));
+const plan = (text, mode) => finish(planImport(LOG, finish(readImport(text, {})), mode, NOW));
 
 test('a CSV without a note column keeps existing notes and createdAt', () => {
   const { to, notesLost } = plan('date,status\n2027-03-01,WFH', 'merge');
@@ -35,7 +35,9 @@ test('a log that would pass 4 MB is too large', () => {
   const rows = sampleEntries('2027-01-01', 4000).map((row) => ({ ...row, note: '語'.repeat(500) }));
   expect(
     [2400, 2700].map(
-      (count) => finish(planImport({}, rows.slice(0, count), 'merge', NOW)).tooLarge,
+      (count) =>
+        finish(planImport({}, { format: 'csv', rows: rows.slice(0, count) }, 'merge', NOW))
+          .tooLarge,
     ),
   ).toEqual([false, true]);
 });

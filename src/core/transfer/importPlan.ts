@@ -1,20 +1,20 @@
 import { MAX_LOG_BYTES } from '../../constants/limits';
 import type { DateKey, DayEntry, Log } from '../../types/model';
-import type { Conflict, ImportMode, ImportPlan, ImportRow, Work } from '../../types/transfer';
+import type { Conflict, ImportMode, ImportPlan, ParsedImport, Work } from '../../types/transfer';
 import { editEntry, hasSameContent } from '../entries';
+import { monthText } from '../formats/records';
+import { byteLength } from '../json';
 import { allEntries, applyChanges, entryOn } from '../log';
-import { monthText } from '../records';
 import { counted } from '../wording';
-import { byteLength } from './readImport';
 import { ROWS_PER_STEP } from './rowCollector';
 
-function* isTooLarge(log: Log): Work<boolean> {
+function* isTooLarge(log: Log, limit: number): Work<boolean> {
   const months = Object.keys(log);
   let bytes = 0;
   for (const [index, month] of months.entries()) {
     yield 0.5 + index / months.length / 2;
     bytes += byteLength(monthText(log, month) ?? '');
-    if (bytes > MAX_LOG_BYTES) return true;
+    if (bytes > limit) return true;
   }
   return false;
 }
@@ -22,7 +22,7 @@ function* isTooLarge(log: Log): Work<boolean> {
 /** What the log would become, and what that would cost. It changes nothing. */
 export function* planImport(
   from: Log,
-  rows: readonly ImportRow[],
+  { rows, format }: Pick<ParsedImport, 'rows' | 'format'>,
   mode: ImportMode,
   now: string,
 ): Work<ImportPlan> {
@@ -43,6 +43,7 @@ export function* planImport(
   for (const { date } of removed) changes[date] = null;
 
   const to = applyChanges(from, changes);
+  const changesDays = Object.keys(changes).length > 0;
   return {
     from,
     to,
@@ -51,8 +52,8 @@ export function* planImport(
     notesLost:
       removed.filter(({ note }) => note).length +
       conflicts.filter(({ before, after }) => before.note && before.note !== after.note).length,
-    keepsBackup: mode === 'replace' || conflicts.length > 0,
-    tooLarge: yield* isTooLarge(to),
+    keepsBackup: conflicts.length > 0 || (mode === 'replace' && changesDays),
+    tooLarge: changesDays && (yield* isTooLarge(to, MAX_LOG_BYTES[format])),
   };
 }
 

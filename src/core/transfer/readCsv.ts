@@ -1,5 +1,6 @@
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { isRealDate } from '../dates';
+import { unguard } from '../formats/formulaGuard';
 import { readStatusCell } from './csvColumns';
 import {
   isDateCell,
@@ -10,7 +11,6 @@ import {
 } from './csvDates';
 import { findLayout, type CsvLayout } from './csvLayout';
 import { csvRows, type CsvRow } from './csvRows';
-import { unguard } from './formulaGuard';
 import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
 
 interface DatedRow {

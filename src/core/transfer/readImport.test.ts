@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 import { entry } from '../../../test/entries';
 import { finish } from '../../../test/runStore';
 import { STATUSES } from '../../constants/statuses';
-import { DEFAULT_SETTINGS } from '../settings';
-import { toCsv, toJson } from './exportFile';
+import { toCsv } from '../formats/csvFile';
+import { toJson } from '../formats/jsonFile';
+import { DEFAULT_SETTINGS } from '../formats/settingsRecord';
 import { readImport, textOfFile } from './readImport';
 
 const read = (text, choices = {}) => finish(readImport(text, choices));

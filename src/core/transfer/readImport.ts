@@ -1,16 +1,14 @@
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../constants/limits';
 import type { ReadableFile } from '../../types/services';
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
+import { APP_ID } from '../formats/jsonFile';
 import { Refusal, refuse, UNREADABLE_FILE } from '../refusal';
-import { APP_ID } from './exportFile';
 import { readCsv } from './readCsv';
 import { readJson } from './readJson';
 import { unreadable } from './rowCollector';
 
 /** Stricter than a first bracket, which a CSV's title may have too. */
 const JSON_START = /^\s*(\{\s*["}]|\[\s*[{\]])/;
-
-export const byteLength = (text: string) => new TextEncoder().encode(text).length;
 
 export function checkImportSize(bytes: number) {
   if (bytes > MAX_IMPORT_BYTES) {
@@ -24,10 +22,11 @@ export async function textOfFile(file: ReadableFile): Promise<string> {
   checkImportSize(bytes.length);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  } catch (cause) {
     throw new Refusal(
       UNREADABLE_FILE,
       'It is not UTF-8 text. In your spreadsheet, save it as CSV UTF-8.',
+      cause,
     );
   }
 }

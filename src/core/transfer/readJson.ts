@@ -1,16 +1,19 @@
-import { SCHEMA_VERSION } from '../../constants/limits';
 import type { Settings } from '../../types/model';
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { isStatus, isTimestamp } from '../entries';
+import { APP_ID, noteRestOf } from '../formats/jsonFile';
+import { isNewerFormat, migrate } from '../formats/migrations';
+import { readSettings } from '../formats/settingsRecord';
 import { isObject, parseJson } from '../json';
-import { validSettings } from '../settings';
-import { APP_ID } from './exportFile';
 import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
 
 /** A reminder needs this phone's permission, and onboarding belongs to this install. */
-function portableSettings(source: unknown): Partial<Settings> | undefined {
+function portableSettings(source: unknown, version: number): Partial<Settings> | undefined {
   if (!isObject(source)) return undefined;
-  const { reminderEnabled, onboardingDone, schemaVersion, ...portable } = validSettings(source);
+  const { reminderEnabled, onboardingDone, schemaVersion, ...portable } = readSettings(
+    source,
+    version,
+  ).valid;
   if (Object.keys(portable).length === 0) return undefined;
   // A backup without the field was made with the target off.
   return source.officeTarget === undefined ? { ...portable, officeTarget: undefined } : portable;
@@ -23,10 +26,10 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
   const file = Array.isArray(parsed) ? { entries: parsed } : parsed;
   if (!isObject(file))
     return unreadable('json', 'It is not valid JSON. It may have been cut short.');
-  const { app = APP_ID, schemaVersion = SCHEMA_VERSION, entries } = file;
+  const { app = APP_ID, schemaVersion = 1, entries } = file;
   if (typeof schemaVersion !== 'number')
     return unreadable('json', 'Its schemaVersion is not a number.');
-  if (schemaVersion > SCHEMA_VERSION) {
+  if (isNewerFormat(schemaVersion)) {
     return unreadable('json', 'It was made by a newer version of Dayperch. Update the app first.');
   }
   if (app !== APP_ID || !Array.isArray(entries)) {
@@ -37,7 +40,7 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
   for (const [index, entry] of (entries as unknown[]).entries()) {
     if (index % ROWS_PER_STEP === 0) yield index / entries.length;
     const line = index + 1;
-    const fields = isObject(entry) ? entry : {};
+    const fields = isObject(entry) ? migrate('entry', entry, schemaVersion) : {};
     const { date, status } = fields;
     const note = fields.note ?? '';
     if (typeof date !== 'string') collector.skip(line, () => 'It has no date');
@@ -50,6 +53,7 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
           line,
           date,
           note,
+          noteRest: noteRestOf(fields),
           createdAt: timestamp(fields.createdAt),
           updatedAt: timestamp(fields.updatedAt),
         },
@@ -58,5 +62,5 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
       );
     }
   }
-  return { ...collector.finish(), settings: portableSettings(file.settings) };
+  return { ...collector.finish(), settings: portableSettings(file.settings, schemaVersion) };
 }

@@ -73,6 +73,7 @@ export function createRowCollector(format: ParsedImport['format'], { words }: Im
     const kept = [...rows.values()];
     const long = kept.filter(({ note = '' }) => note.length > MAX_NOTE_LENGTH);
     for (const row of long) row.note = shortenNote(row.note ?? '');
+    for (const row of kept) if (row.noteRest) row.note += row.noteRest;
     skipped.sort((a, b) => a.line - b.line);
     const [first] = skipped;
     const cause = first

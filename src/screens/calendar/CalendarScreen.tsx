@@ -1,28 +1,33 @@
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PillButton } from '../../components/controls/PillButton';
+import { Text } from '../../components/basics/Text';
 import { monthsFrom } from '../../core/periods';
-import { useLayout } from '../../hooks/useLayout';
+import { useActions, useSetting } from '../../hooks/useAppStore';
+import type { HeldBack } from '../../store/entryActions';
+import type { DateKey } from '../../types/model';
+import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
 import { TabScreen } from '../shared/TabScreen';
 import { TargetCard } from '../shared/TargetCard';
-import { MissedDayCard } from './MissedDayCard';
+import { MissedDayCard, useMissedDay } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
+import { QuickFillButtons } from './QuickFillButtons';
 import { QuickFillCard } from './QuickFillCard';
 import { TodayCard } from './TodayCard';
 import { UndoBar } from './UndoBar';
+import { useFirstHint } from './useFirstHint';
 import { useQuickFill } from './useQuickFill';
 import { useReminderFocus } from './useReminderFocus';
-import { useToggleDay } from './useToggleDay';
+import { useSnackbarPlace } from './useSnackbarPlace';
 import { useVisibleMonth } from './useVisibleMonth';
 
 export function CalendarScreen() {
   const scroll = useRef<ScrollView>(null);
-  const { gap } = useLayout();
-  const { month, setMonth, showToday } = useVisibleMonth();
-  const { fillStatus, setFillStatus, startFill, stopFill } = useQuickFill();
-  const { toggleDay, clearDialog } = useToggleDay();
-  const [cardsTop, setCardsTop] = useState(0);
-  const [buttonsBottom, setButtonsBottom] = useState(0);
+  const { clearDays } = useActions();
+  const { fillMode, setFillMode, startFill, stopFill } = useQuickFill();
+  const { month, setMonth, showToday } = useVisibleMonth({ pinned: fillMode !== undefined });
+  const hint = useFirstHint();
+  const [heldBack, setHeldBack] = useState<readonly DateKey[]>();
+  const askAboutNotes = useCallback((dates: HeldBack) => dates && setHeldBack(dates), []);
 
   const { highlighted, remindedDay } = useReminderFocus(
     scroll,
@@ -32,43 +37,61 @@ export function CalendarScreen() {
     }, [showToday, stopFill]),
   );
 
+  const missedDay = useMissedDay(remindedDay);
+  const hasTarget = useSetting('officeTarget') !== undefined;
+  const snackbar = useSnackbarPlace(fillMode ? 0 : [missedDay, hasTarget].filter(Boolean).length);
+
   return (
     <View style={styles.screen}>
       <TabScreen
         title="Calendar"
         icon="calendar"
+        steady={snackbar.showing}
         scrollRef={scroll}
-        onScrollLayout={({ nativeEvent }) => setCardsTop(nativeEvent.layout.y)}
+        onScrollLayout={snackbar.onScrollLayout}
         actions={
-          fillStatus ? (
-            <PillButton label="Done" filled onPress={stopFill} />
-          ) : (
-            <PillButton label="Quick fill" icon="brush" onPress={startFill} />
-          )
+          <QuickFillButtons
+            filling={fillMode !== undefined}
+            onStart={startFill}
+            onDone={stopFill}
+          />
         }
       >
         <MonthCard
           month={month}
-          fillStatus={fillStatus}
+          fillMode={fillMode}
+          aboveHint={hint !== undefined}
           onMonthChange={setMonth}
           onToday={showToday}
-          onToggleDay={toggleDay}
+          onHeldBack={askAboutNotes}
         />
-        <View
-          style={{ gap }}
-          onLayout={({ nativeEvent: { layout } }) => setButtonsBottom(layout.y + layout.height)}
-        >
-          {fillStatus ? (
-            <QuickFillCard status={fillStatus} onChange={setFillStatus} />
+        {hint && (
+          <Text variant="label" tone={hint.tone} growth="large" centered>
+            {hint.text}
+          </Text>
+        )}
+        <View onLayout={snackbar.onCardLayout}>
+          {fillMode ? (
+            <QuickFillCard mode={fillMode} onChange={setFillMode} />
           ) : (
-            <TodayCard highlighted={highlighted} onToggleDay={toggleDay} />
+            <TodayCard highlighted={highlighted} onHeldBack={askAboutNotes} />
           )}
-          {!fillStatus && <MissedDayCard remindedDay={remindedDay} />}
+          {!snackbar.below && <UndoBar place="heading" />}
         </View>
-        <TargetCard {...monthsFrom(month)} testID="month-target" />
+        {!fillMode && missedDay && <MissedDayCard day={missedDay} />}
+        {!fillMode && <TargetCard {...monthsFrom(month)} testID="month-target" />}
       </TabScreen>
-      <UndoBar cardsTop={cardsTop} buttonsBottom={cardsTop + buttonsBottom} />
-      {clearDialog}
+      {snackbar.below && <UndoBar place="below" />}
+      {heldBack && (
+        <DeleteNotesDialog
+          dates={heldBack}
+          onCancel={() => setHeldBack(undefined)}
+          onConfirm={() => {
+            clearDays(heldBack, { notesToo: true });
+            setHeldBack(undefined);
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -42,11 +42,11 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
   const { today, workdays, compact, onPress } = useContext(GridContext);
   const entry = useAppState((state) => entryOn(state.log, date));
   const previewed = useAppState(({ fillPreview }) =>
-    fillPreview?.dates.includes(date) ? fillPreview.status : undefined,
+    fillPreview?.dates.includes(date) ? fillPreview.mode : undefined,
   );
   const [firstEntry] = useState(entry);
 
-  const status = previewed ?? entry?.status;
+  const status = previewed === 'CLEAR' ? undefined : (previewed ?? entry?.status);
   const hue = status && hues[status];
   const future = date > today;
   const isGap = !future && workdays.includes(weekdayOf(date));

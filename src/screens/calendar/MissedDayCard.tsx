@@ -10,23 +10,20 @@ import { monthOf } from '../../core/dates';
 import { latestMissedDay } from '../../core/missedDay';
 import { capitalize, formatRelativeDay, formatWeekdayAndDay } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
-import { isMonthUnreadable } from '../../store/state';
+import { isMonthKnown } from '../../storage/snapshot';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { DateKey } from '../../types/model';
 
-/** Offers the day of a reminder that was opened late, or else the latest missed workday. */
-export const MissedDayCard = memo(function MissedDayCard({
-  remindedDay,
-}: {
-  remindedDay?: DateKey;
-}) {
+/** The day of a reminder that was opened late, or else the latest missed workday. */
+export const useMissedDay = (remindedDay: DateKey | undefined) =>
+  useAppState((state) => {
+    const missed = remindedDay ?? latestMissedDay(state.log, state.today, state.settings.workdays);
+    return missed && isMonthKnown(state, monthOf(missed)) ? missed : undefined;
+  });
+
+export const MissedDayCard = memo(function MissedDayCard({ day }: { day: DateKey }) {
   const { markDays } = useActions();
   const today = useAppState((state) => state.today);
-  const day = useAppState((state) => {
-    const missed = remindedDay ?? latestMissedDay(state.log, state.today, state.settings.workdays);
-    return missed && !isMonthUnreadable(state, monthOf(missed)) ? missed : undefined;
-  });
-  if (!day) return null;
 
   return (
     <Card testID="missed-day" style={styles.card}>

@@ -6,29 +6,37 @@ import { Pager } from '../../components/gestures/Pager';
 import { isEndOfPan } from '../../components/gestures/pan';
 import { Card } from '../../components/layout/Card';
 import { LAST_MONTH_INDEX, monthAt, monthIndex } from '../../core/dates';
-import { useAppState, useSetting } from '../../hooks/useAppStore';
+import { clamp } from '../../core/numbers';
+import { useActions, useAppState, useSetting } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { SPACE } from '../../theme/scales';
-import type { DateKey, MonthKey, Status } from '../../types/model';
+import type { HeldBack } from '../../store/entryActions';
+import { SIZE, SPACE } from '../../theme/scales';
+import type { DateKey, FillMode, MonthKey } from '../../types/model';
 import { GridContext } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { MonthStrip } from './MonthStrip';
 import { useFillDrag } from './useFillDrag';
-import type { ToggleDay } from './useToggleDay';
-import { WeekdayRow } from './WeekdayRow';
+import { WEEKDAY_HEIGHT, WeekdayRow } from './WeekdayRow';
 
 interface Props {
   month: MonthKey;
   /** Set while Quick fill is on. */
-  fillStatus: Status | undefined;
+  fillMode: FillMode | undefined;
+  /** The first-use hint takes a line between this card and Today. */
+  aboveHint: boolean;
   onMonthChange(month: MonthKey): void;
   onToday(): void;
-  onToggleDay: ToggleDay;
+  onHeldBack(dates: HeldBack): void;
 }
 
+/** On a short screen, all that shares the safe area with the grid, down to the Today buttons. */
+const AROUND_GRID = 335;
+const HINT_HEIGHT = 26;
+
 export const MonthCard = memo(function MonthCard(props: Props) {
-  const { month, fillStatus, onMonthChange, onToday, onToggleDay } = props;
+  const { month, fillMode, aboveHint, onMonthChange, onToday, onHeldBack } = props;
+  const { toggleDay, fillWeekday } = useActions();
   const navigation = useNavigation();
   const layout = useLayout();
   const today = useAppState((state) => state.today);
@@ -37,25 +45,33 @@ export const MonthCard = memo(function MonthCard(props: Props) {
   const countedMonth = useDeferredValue(month);
   const { compact } = layout;
   const width = layout.width - 2 * SPACE.sm;
-  // Always the height of six rows, so that the Today card never jumps.
-  const height = 6 * (compact ? 36 : 44);
+  // The card has one height for every month and for Quick fill, so that the card below never jumps.
+  const room = layout.safeHeight - AROUND_GRID - (aboveHint ? HINT_HEIGHT : 0);
+  const height =
+    clamp(room, 6 * 30, 6 * (compact ? 36 : 44)) - (fillMode ? SIZE.touch - WEEKDAY_HEIGHT : 0);
 
-  const grid = useMemo(() => {
-    function onPress(date: DateKey) {
-      if (isEndOfPan()) return;
-      if (fillStatus) onToggleDay(date, fillStatus);
-      else navigation.navigate('Day', { date });
-    }
-    return { today, workdays, compact, onPress };
-  }, [compact, fillStatus, navigation, onToggleDay, today, workdays]);
+  const tapDay = useCallback(
+    (date: DateKey) =>
+      fillMode
+        ? onHeldBack(toggleDay(date, fillMode, { countReplaced: true }))
+        : navigation.navigate('Day', { date }),
+    [fillMode, navigation, onHeldBack, toggleDay],
+  );
+  const grid = useMemo(
+    () => ({ today, workdays, compact, onPress: (date: DateKey) => isEndOfPan() || tapDay(date) }),
+    [compact, tapDay, today, workdays],
+  );
 
-  const fillDrag = useFillDrag({ month, status: fillStatus, width, height, onTap: onToggleDay });
+  const fillDrag = useFillDrag({ month, mode: fillMode, width, height, onTap: tapDay, onHeldBack });
   const showPage = useCallback((index: number) => onMonthChange(monthAt(index)), [onMonthChange]);
 
   return (
     <Card style={[styles.card, compact && styles.compact]}>
       <MonthHeader month={month} onChange={onMonthChange} onToday={onToday} />
-      <WeekdayRow status={fillStatus} month={fillStatus && month} />
+      <WeekdayRow
+        onPress={fillMode && ((weekday) => onHeldBack(fillWeekday(month, weekday, fillMode)))}
+        clears={fillMode === 'CLEAR'}
+      />
       <GridContext value={grid}>
         <GestureDetector gesture={fillDrag}>
           <View collapsable={false}>
@@ -63,7 +79,7 @@ export const MonthCard = memo(function MonthCard(props: Props) {
               index={monthIndex(month)}
               lastIndex={LAST_MONTH_INDEX}
               width={width}
-              swipeEnabled={!fillStatus}
+              swipeEnabled={!fillMode}
               onChange={showPage}
               renderPage={(index) => <MonthGrid month={monthAt(index)} height={height} />}
             />

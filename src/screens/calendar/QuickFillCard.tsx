@@ -1,17 +1,18 @@
 import { View } from 'react-native';
 import { Text } from '../../components/basics/Text';
 import { StatusButtons } from '../../components/controls/StatusButtons';
+import { Tile } from '../../components/controls/Tile';
 import { Card } from '../../components/layout/Card';
 import { useLayout } from '../../hooks/useLayout';
-import type { Status } from '../../types/model';
+import type { FillMode } from '../../types/model';
 
 interface Props {
-  status: Status;
-  onChange(status: Status): void;
+  mode: FillMode;
+  onChange(mode: FillMode): void;
 }
 
-export function QuickFillCard({ status, onChange }: Props) {
-  const { compact } = useLayout();
+export function QuickFillCard({ mode, onChange }: Props) {
+  const { compact, statusButtonHeight } = useLayout();
   const help = (
     <Text variant="caption" tone="muted" growth="large">
       Pick a mode, then tap days, drag across them, or tap a weekday name.
@@ -25,7 +26,17 @@ export function QuickFillCard({ status, onChange }: Props) {
         </Text>
         {!compact && help}
       </View>
-      <StatusButtons name="fill" value={status} onPress={onChange} />
+      <StatusButtons name="fill" value={mode} onPress={onChange}>
+        <Tile
+          testID="fill-CLEAR"
+          icon="backspace"
+          label="Clear"
+          hue="neutral"
+          height={statusButtonHeight}
+          selected={mode === 'CLEAR'}
+          onPress={() => onChange('CLEAR')}
+        />
+      </StatusButtons>
       {/* On a short screen the help would push the buttons under the tab bar. */}
       {compact && help}
     </Card>

@@ -8,30 +8,19 @@ import { useSettled } from '../../hooks/useSettled';
 import { SPACE } from '../../theme/scales';
 import { UndoSnackbar } from './UndoSnackbar';
 
-/** The snackbar with two lines of its largest text, and its margin. */
-const ROOM_NEEDED = 60;
-
-/** Both measures count from the top of the screen. */
-interface Props {
-  cardsTop: number;
-  buttonsBottom: number;
-}
-
-/** Sits above the tab bar, or over the month's name where it would cover the status buttons. */
-export const UndoBar = memo(function UndoBar({ cardsTop, buttonsBottom }: Props) {
-  const { width, height, tabBarHeight } = useLayout();
-  const message = useLaggingState((state) => state.undo?.message);
+/** The snackbar above the tab bar, or over the heading of the card that it is drawn after. */
+export const UndoBar = memo(function UndoBar({ place }: { place: 'below' | 'heading' }) {
+  const { width, tabBarHeight, compact } = useLayout();
+  const message = useLaggingState((state) => state.message);
   const prepared = useSettled();
-  useAnnouncement(message);
+  useAnnouncement(message?.text, { atOnce: true });
 
-  const fitsBelow = height - tabBarHeight - buttonsBottom >= ROOM_NEEDED;
-  const place = fitsBelow ? { bottom: tabBarHeight + SPACE.sm } : { top: cardsTop };
+  const edge =
+    place === 'below' ? { bottom: tabBarHeight + SPACE.sm } : { top: compact ? -SPACE.sm : -2 };
   return (
-    <View role="log" style={[styles.place, place, { width }]}>
-      <View style={!message && styles.hidden}>
-        {(prepared || message !== undefined) && <UndoSnackbar />}
-      </View>
-      {message !== undefined && <TapShield />}
+    <View role="log" style={[styles.place, edge, { width }]}>
+      <View style={!message && styles.hidden}>{(prepared || message) && <UndoSnackbar />}</View>
+      {message && <TapShield key={message.action} />}
     </View>
   );
 });

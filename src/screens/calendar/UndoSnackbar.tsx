@@ -5,9 +5,11 @@ import { useActions, useLaggingState } from '../../hooks/useAppStore';
 import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 
-function Message() {
+const LABELS = { undo: 'Undo', redo: 'Redo' };
+
+function Words() {
   const styles = useStyles();
-  const message = useLaggingState((state) => state.undo?.message);
+  const message = useLaggingState((state) => state.message?.text);
   return (
     <Text growth="boxed" style={styles.message}>
       {message}
@@ -18,7 +20,9 @@ function Message() {
 /** Paper's snackbar is slow to mount, so it stays "visible" and only its words change. */
 export const UndoSnackbar = memo(function UndoSnackbar() {
   const styles = useStyles();
-  const { undo } = useActions();
+  const actions = useActions();
+  // Hidden, it keeps the button that is needed next.
+  const action = useLaggingState(({ message }) => (message ? message.action : 'undo'));
   return (
     <Snackbar
       visible
@@ -26,18 +30,20 @@ export const UndoSnackbar = memo(function UndoSnackbar() {
       // The store ends the Undo, which hides the bar.
       duration={Infinity}
       onDismiss={() => undefined}
-      action={{
-        label: 'Undo',
-        onPress: undo,
-        labelStyle: TYPE.strong,
-        contentStyle: styles.action,
-        maxFontSizeMultiplier: TEXT_GROWTH.boxed,
-      }}
+      action={
+        action && {
+          label: LABELS[action],
+          onPress: actions[action],
+          labelStyle: TYPE.strong,
+          contentStyle: styles.action,
+          maxFontSizeMultiplier: TEXT_GROWTH.boxed,
+        }
+      }
       wrapperStyle={styles.wrapper}
       contentStyle={styles.content}
       style={styles.bar}
     >
-      <Message />
+      <Words />
     </Snackbar>
   );
 });

@@ -4,35 +4,34 @@ import { Text } from '../../components/basics/Text';
 import { Tappable } from '../../components/controls/Tappable';
 import { weekOrder } from '../../core/dates';
 import { weekdayName } from '../../core/wording';
-import { useActions, useSetting } from '../../hooks/useAppStore';
+import { useSetting } from '../../hooks/useAppStore';
 import { RADIUS, SIZE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
-import type { MonthKey, Status } from '../../types/model';
 
-/** The weekday names. Given Quick fill's status and month, each is a button that fills its column. */
-export const WeekdayRow = memo(function WeekdayRow({
-  status,
-  month,
-}: {
-  status?: Status;
-  month?: MonthKey;
-}) {
+export const WEEKDAY_HEIGHT = 26;
+
+interface Props {
+  /** Set in Quick fill, where each name is a button for its column. */
+  onPress: ((weekday: number) => void) | undefined;
+  clears: boolean;
+}
+
+export const WeekdayRow = memo(function WeekdayRow({ onPress, clears }: Props) {
   const styles = useStyles();
-  const { fillWeekday } = useActions();
   const firstDay = useSetting('firstDayOfWeek');
   return (
     <View style={styles.row}>
       {weekOrder(firstDay).map((weekday) => {
         const name = (
-          <Text variant="label" tone={status ? 'accent' : 'muted'} growth="boxed">
+          <Text variant="label" tone={onPress ? 'accent' : 'muted'} growth="boxed">
             {weekdayName(weekday, 'short')}
           </Text>
         );
-        return status && month ? (
+        return onPress ? (
           <Tappable
             key={weekday}
-            aria-label={`Fill every unmarked ${weekdayName(weekday)}`}
-            onPress={() => fillWeekday(month, weekday, status)}
+            aria-label={`${clears ? 'Clear every' : 'Fill every unmarked'} ${weekdayName(weekday)}`}
+            onPress={() => onPress(weekday)}
             style={styles.target}
           >
             <View style={[styles.day, styles.pill]}>{name}</View>
@@ -49,7 +48,7 @@ export const WeekdayRow = memo(function WeekdayRow({
 
 const useStyles = themedStyles(({ hues }) => ({
   row: { flexDirection: 'row' },
-  day: { flex: 1, height: 26, alignItems: 'center', justifyContent: 'center' },
+  day: { flex: 1, height: WEEKDAY_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   // Real height: hit slop would reach over the month's arrows.
   target: { flex: 1, height: SIZE.touch, paddingHorizontal: 2, paddingVertical: 7 },
   pill: { borderRadius: RADIUS.round, backgroundColor: hues.accent.tint },

@@ -1,44 +1,44 @@
 import { useMemo } from 'react';
 import { createPan } from '../../components/gestures/pan';
-import { workdaysOf } from '../../core/dates';
-import { dateAtPoint } from '../../core/monthGrid';
+import { dayAtPoint } from '../../core/monthGrid';
 import { useActions, useSetting } from '../../hooks/useAppStore';
-import type { DateKey, MonthKey, Status } from '../../types/model';
-import type { ToggleDay } from './useToggleDay';
+import type { HeldBack } from '../../store/entryActions';
+import type { DateKey, DateRange, FillMode, MonthKey } from '../../types/model';
 
 /** Less than a scroll view waits for, so that a drag down the grid fills and does not scroll. */
 const DRAG_DISTANCE = 6;
 
 interface Drag {
-  dateAt(point: { x: number; y: number }): DateKey;
-  workdays: readonly number[];
-  preview(dates: DateKey[] | null): void;
-  fill(dates: DateKey[]): void;
+  dayAt(point: { x: number; y: number }): ReturnType<typeof dayAtPoint>;
+  preview(range: DateRange | null): void;
+  fill(range: DateRange): void;
   tap(date: DateKey): void;
 }
 
-function createDrag({ dateAt, workdays, preview, fill, tap }: Drag) {
-  let first = '';
+const between = (a: DateKey, b: DateKey) => (a < b ? { start: a, end: b } : { start: b, end: a });
+
+function createDrag({ dayAt, preview, fill, tap }: Drag) {
+  /** Unset when the finger came down on a blank slot. */
+  let first: DateKey | undefined;
   /** Unset until the finger has left the first cell. */
   let last: DateKey | undefined;
-  const workdaysTo = (date: DateKey) =>
-    workdaysOf(first < date ? { start: first, end: date } : { start: date, end: first }, workdays);
 
   return createPan('fill-drag', {
     onTouch(point) {
-      first = dateAt(point);
+      const { date, isBlankSlot } = dayAt(point);
+      first = isBlankSlot ? undefined : date;
       last = undefined;
     },
     onMove(point) {
-      const date = dateAt(point);
-      if (date === (last ?? first)) return;
+      const { date } = dayAt(point);
+      if (!first || date === (last ?? first)) return;
       last = date;
-      preview(workdaysTo(date));
+      preview(between(first, last));
     },
     onRelease(_, completed) {
       preview(null);
-      if (!completed) return;
-      if (last) fill(workdaysTo(last));
+      if (!completed || !first) return;
+      if (last) fill(between(first, last));
       // A finger that only slipped within one cell meant a tap.
       else tap(first);
     },
@@ -47,26 +47,25 @@ function createDrag({ dateAt, workdays, preview, fill, tap }: Drag) {
 
 interface Options {
   month: MonthKey;
-  status: Status | undefined;
+  mode: FillMode | undefined;
   width: number;
   height: number;
-  onTap: ToggleDay;
+  onTap(date: DateKey): void;
+  onHeldBack(dates: HeldBack): void;
 }
 
-/** Quick fill's drag across the grid. It is off while there is no status. */
-export function useFillDrag({ month, status, width, height, onTap }: Options) {
-  const { previewFill, markDays } = useActions();
+/** Quick fill's drag across the grid. It is off while there is no mode. */
+export function useFillDrag({ month, mode, width, height, onTap, onHeldBack }: Options) {
+  const { previewDrag, fillRange } = useActions();
   const firstDay = useSetting('firstDayOfWeek');
-  const workdays = useSetting('workdays');
   return useMemo(
     () =>
       createDrag({
-        workdays,
-        dateAt: ({ x, y }) => dateAtPoint(month, firstDay, x / width, y / height),
-        preview: (dates) => previewFill(dates && status ? { dates, status } : null),
-        fill: (dates) => status && markDays(dates, status),
-        tap: (date) => status && onTap(date, status),
-      }).enabled(status !== undefined),
-    [firstDay, height, markDays, month, onTap, previewFill, status, width, workdays],
+        dayAt: ({ x, y }) => dayAtPoint(month, firstDay, x / width, y / height),
+        preview: (range) => mode && previewDrag(range, mode),
+        fill: (range) => mode && onHeldBack(fillRange(range, mode)),
+        tap: onTap,
+      }).enabled(mode !== undefined),
+    [fillRange, firstDay, height, mode, month, onHeldBack, onTap, previewDrag, width],
   );
 }

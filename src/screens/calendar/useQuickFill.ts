@@ -1,17 +1,26 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useActions } from '../../hooks/useAppStore';
 import { useIsOpenTab } from '../../hooks/useIsOpenTab';
-import type { Status } from '../../types/model';
+import type { FillMode } from '../../types/model';
 
-/** Quick fill lasts until Done, Android's back, or leaving the tab. It remembers its mode. */
+/** Quick fill lasts until Done, Android's back, or leaving the tab. It remembers any mode but Clear. */
 export function useQuickFill() {
   const [filling, setFilling] = useState(false);
-  const [status, setFillStatus] = useState<Status>('WFO');
+  const [mode, setMode] = useState<FillMode>('WFO');
+  const { keepEveryStep } = useActions();
   const startFill = useCallback(() => setFilling(true), []);
   const stopFill = useCallback(() => setFilling(false), []);
 
   if (!useIsOpenTab() && filling) stopFill();
+  if (!filling && mode === 'CLEAR') setMode('WFO');
+
+  useEffect(() => {
+    if (!filling) return undefined;
+    keepEveryStep(true);
+    return () => keepEveryStep(false);
+  }, [filling, keepEveryStep]);
 
   useFocusEffect(
     useCallback(() => {
@@ -24,5 +33,5 @@ export function useQuickFill() {
     }, [filling, stopFill]),
   );
 
-  return { fillStatus: filling ? status : undefined, setFillStatus, startFill, stopFill };
+  return { fillMode: filling ? mode : undefined, setFillMode: setMode, startFill, stopFill };
 }

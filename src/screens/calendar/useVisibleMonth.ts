@@ -2,22 +2,20 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { monthOf } from '../../core/dates';
 import { useActions, useAppState } from '../../hooks/useAppStore';
-import type { MonthKey } from '../../types/model';
 import type { TabRoutes } from '../../types/routes';
 
-/** The month on show. While that is today's month, it rolls over with the date. */
-export function useVisibleMonth() {
+/** The month on show. While that is today's month, it rolls over with the date unless `pinned`. */
+export function useVisibleMonth({ pinned }: { pinned: boolean }) {
   const { refreshToday } = useActions();
   const thisMonth = useAppState((state) => monthOf(state.today));
-  const [other, setOther] = useState<MonthKey>();
-  const setMonth = useCallback(
-    (month: MonthKey) => setOther(month === thisMonth ? undefined : month),
-    [thisMonth],
-  );
-  const showToday = useCallback(() => {
-    refreshToday();
-    setOther(undefined);
-  }, [refreshToday]);
+  const [month, setMonth] = useState(thisMonth);
+  const showToday = useCallback(() => setMonth(monthOf(refreshToday())), [refreshToday]);
+
+  const [wasThisMonth, setWasThisMonth] = useState(thisMonth);
+  if (thisMonth !== wasThisMonth) {
+    setWasThisMonth(thisMonth);
+    if (month === wasThisMonth && !pinned) setMonth(thisMonth);
+  }
 
   const { params } = useRoute<RouteProp<TabRoutes, 'Calendar'>>();
   const [followed, setFollowed] = useState(params);
@@ -26,5 +24,5 @@ export function useVisibleMonth() {
     if (params) setMonth(params.month);
   }
 
-  return { month: other ?? thisMonth, setMonth, showToday };
+  return { month, setMonth, showToday };
 }

@@ -11,7 +11,7 @@ import { Row } from '../../components/layout/Row';
 import { toDateKey, toTimeKey } from '../../core/dates';
 import { formatDate, formatTime } from '../../core/wording';
 import { useActions, useServices } from '../../hooks/useAppStore';
-import { isBackup } from '../../store/folder';
+import { isBackup } from '../../storage/exportFolder';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { FolderFile } from '../../types/services';
 
@@ -24,8 +24,8 @@ const PAGE_SIZE = 20;
 
 /** The files in the app's folder, each of which can be imported, shared or deleted. */
 export function FolderFiles({ run, onOpen }: Props) {
-  const { listFiles, shareFile } = useActions();
-  const { files, device } = useServices();
+  const { listFiles, shareFile, deleteFile } = useActions();
+  const { device } = useServices();
   const [listed, setListed] = useState<FolderFile[] | 'failed'>();
   const [shown, setShown] = useState(PAGE_SIZE);
   const [doomed, setDoomed] = useState<string>();
@@ -39,7 +39,7 @@ export function FolderFiles({ run, onOpen }: Props) {
   if (!listed) return null;
   if (listed === 'failed')
     return (
-      <Banner title="Couldn't list your files" action={{ label: 'Retry', onPress: refresh }} />
+      <Banner title="Couldn't list your files" actions={[{ label: 'Retry', onPress: refresh }]} />
     );
   if (listed.length === 0) {
     return (
@@ -110,7 +110,7 @@ export function FolderFiles({ run, onOpen }: Props) {
           onCancel={() => setDoomed(undefined)}
           onConfirm={() => {
             setDoomed(undefined);
-            run(() => files.remove(doomed).finally(refresh));
+            run(() => deleteFile(doomed).finally(refresh));
           }}
         />
       )}

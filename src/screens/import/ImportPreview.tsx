@@ -15,8 +15,10 @@ import { readImport } from '../../core/transfer/readImport';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { useWork } from '../../hooks/useWork';
+import { describeUnreadable, isFullyRead } from '../../storage/snapshot';
 import type { ImportChoices, ImportMode } from '../../types/transfer';
 import { ModalScreen } from '../shared/ModalScreen';
+import { StorageBanners } from '../shared/StorageBanners';
 import type { Outcome } from './ImportResult';
 import { Overview } from './Overview';
 import { Questions } from './Questions';
@@ -38,6 +40,8 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
   const { applyImport } = useActions();
   const { run, busy, failure } = useTask();
   const log = useAppState((state) => state.log);
+  const fullyRead = useAppState(isFullyRead);
+  const unreadable = useAppState(describeUnreadable);
   const [choices, setChoices] = useState<ImportChoices>({});
   const [mode, setMode] = useState<ImportMode>('merge');
   const [withSettings, setWithSettings] = useState(false);
@@ -47,8 +51,12 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
   const parsed = read.result;
   const planned = useWork(
     useCallback(
-      () => planImport(log, parsed?.rows ?? [], mode, new Date().toISOString()),
-      [log, parsed, mode],
+      function* () {
+        // Days that have not been read could be conflicts.
+        if (parsed && fullyRead)
+          return yield* planImport(log, parsed, mode, new Date().toISOString());
+      },
+      [fullyRead, log, parsed, mode],
     ),
   );
   const plan = planned.result;
@@ -79,18 +87,19 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
           {!busy && planned.share > 0 && <Progress label="Comparing…" share={planned.share} />}
           <Button
             label="Confirm"
-            disabled={busy || !settled || !parsed?.rows.length || plan?.tooLarge}
+            disabled={busy || !settled || !parsed?.rows.length || !plan || plan.tooLarge}
             onPress={() => run(confirm)}
           />
         </>
       }
     >
-      <Overview name={source.name} parsed={parsed} conflicts={plan?.conflicts.length ?? 0} />
+      <Overview name={source.name} parsed={parsed} conflicts={plan?.conflicts.length} />
+      {unreadable !== '' && <StorageBanners />}
       {parsed?.problem !== undefined && <Banner title={UNREADABLE_FILE} detail={parsed.problem} />}
-      {plan?.tooLarge && (
+      {parsed && plan?.tooLarge && (
         <Banner
           title="This is too much to store"
-          detail={`Your days would take more than ${MAX_LOG_BYTES / MEGABYTE} MB. Import fewer rows, or shorter notes.`}
+          detail={`Your days would take more than ${MAX_LOG_BYTES[parsed.format] / MEGABYTE} MB. Import fewer rows, or shorter notes.`}
         />
       )}
       {parsed?.suspectQuoteLine !== undefined && (

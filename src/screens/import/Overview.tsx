@@ -10,7 +10,8 @@ import type { ImportRow, ParsedImport } from '../../types/transfer';
 interface Props {
   name: string;
   parsed: ParsedImport | undefined;
-  conflicts: number;
+  /** Undefined until the file has been compared with the whole log. */
+  conflicts: number | undefined;
 }
 
 function datesOf(rows: readonly ImportRow[] = []): string | undefined {
@@ -19,10 +20,15 @@ function datesOf(rows: readonly ImportRow[] = []): string | undefined {
   return start && end && formatRange({ start, end });
 }
 
-function Count({ value, label }: { value: number; label: string }) {
+function Count({ value, label }: { value: number | undefined; label: string }) {
   return (
-    <View accessible role="group" aria-label={`${value} ${label}`} style={styles.count}>
-      <Text variant="title">{value}</Text>
+    <View
+      accessible
+      role="group"
+      aria-label={`${value ?? 'Unknown'} ${label}`}
+      style={styles.count}
+    >
+      <Text variant="title">{value ?? '—'}</Text>
       <Text variant="caption" tone="muted" growth="large">
         {label}
       </Text>
@@ -40,7 +46,7 @@ export const Overview = memo(function Overview({ name, parsed, conflicts }: Prop
             value={parsed.rows.length}
             label={plural(parsed.rows.length, 'entry', 'entries')}
           />
-          <Count value={conflicts} label={plural(conflicts, 'conflict')} />
+          <Count value={conflicts} label={plural(conflicts ?? 0, 'conflict')} />
           <Count value={parsed.skippedCount} label="skipped" />
         </View>
       )}

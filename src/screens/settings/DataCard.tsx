@@ -6,7 +6,7 @@ import { Text } from '../../components/basics/Text';
 import { Card } from '../../components/layout/Card';
 import { LinkRow } from '../../components/layout/Row';
 import { useAppState } from '../../hooks/useAppStore';
-import { hasNoEntries } from '../../store/state';
+import { hasNoEntries } from '../../storage/snapshot';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { DeleteAllDialog } from './DeleteAllDialog';

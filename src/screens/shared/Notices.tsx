@@ -1,52 +1,42 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
-import { describeRecords } from '../../core/records';
-import { SAVE_FAILED } from '../../core/refusal';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useIsOpenTab } from '../../hooks/useIsOpenTab';
 import { useLayout } from '../../hooks/useLayout';
-import { describeUnreadable } from '../../store/state';
+import { hasStorageFault } from '../../storage/snapshot';
 import { SPACE } from '../../theme/scales';
+import { StorageBanners } from './StorageBanners';
 
-/** The app-wide banners. They stay under the title of whichever tab is open. */
-export const Notices = memo(function Notices() {
-  const actions = useActions();
+/**
+ * The app-wide banners, under the title of whichever tab is open. While `steady`, they keep their
+ * room after they are dealt with, so that nothing moves under the finger.
+ */
+export const Notices = memo(function Notices({ steady }: { steady?: boolean }) {
+  const { openSystemSettings, dismissPermissionBanner } = useActions();
   const { width, height, gap } = useLayout();
   const isOpenTab = useIsOpenTab();
-  const saveFailed = useAppState((state) => state.saveFailed);
+  const storageFault = useAppState(hasStorageFault);
   const permissionDenied = useAppState((state) => state.permissionDenied);
-  const damaged = useAppState((state) => describeRecords(state.damaged));
-  const unreadable = useAppState(describeUnreadable);
-  if (!isOpenTab || !(saveFailed || permissionDenied || damaged || unreadable)) return null;
+  const [faultHeight, setFaultHeight] = useState(0);
+  if (!storageFault && !steady && faultHeight > 0) setFaultHeight(0);
+  const mended = !storageFault && faultHeight > 0;
+  if (!isOpenTab || !(storageFault || mended || permissionDenied)) return null;
 
-  const retry = { label: 'Retry', onPress: actions.retryStorage };
   return (
     <ScrollView
+      onLayout={({ nativeEvent }) => storageFault && setFaultHeight(nativeEvent.layout.height)}
       style={[styles.list, { width, maxHeight: height / 3, marginBottom: gap }]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, mended && { minHeight: faultHeight }]}
     >
-      {saveFailed && <Banner title={SAVE_FAILED} action={retry} />}
-      {unreadable !== '' && (
-        <Banner
-          title={`Couldn't read ${unreadable}`}
-          detail="What is stored there is untouched. Your changes are saved once it can be read."
-          action={retry}
-        />
-      )}
-      {damaged !== '' && (
-        <Banner
-          title={`Found damaged data in ${damaged}`}
-          detail="Everything readable was kept. Check for anything missing."
-          action={{ label: 'OK', onPress: actions.acknowledgeDamage }}
-        />
-      )}
+      {storageFault && <StorageBanners />}
+      {mended && <Banner tone="done" title="Everything is saved" />}
       {permissionDenied && (
         <Banner
           title="Notifications are off"
           detail="Allow them for Dayperch, then switch the reminder on."
-          action={{ label: 'Open system settings', onPress: actions.openSystemSettings }}
-          onDismiss={actions.dismissPermissionBanner}
+          actions={[{ label: 'Open system settings', onPress: openSystemSettings }]}
+          onDismiss={dismissPermissionBanner}
         />
       )}
     </ScrollView>

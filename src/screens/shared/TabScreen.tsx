@@ -2,14 +2,17 @@ import { Cards, Page, type CardsProps, type PageProps } from '../../components/l
 import { useLayout } from '../../hooks/useLayout';
 import { Notices } from './Notices';
 
-type Props = PageProps & Omit<CardsProps, 'clearance'>;
+interface Props extends PageProps, Omit<CardsProps, 'clearance'> {
+  /** The cards must not move, even if a banner above them is dealt with. */
+  steady?: boolean;
+}
 
 /** A tab: a title row, the app's banners, and cards that scroll under the tab bar. */
-export function TabScreen({ title, icon, actions, ...cards }: Props) {
+export function TabScreen({ title, icon, actions, steady, ...cards }: Props) {
   const { tabBarHeight } = useLayout();
   return (
     <Page title={title} icon={icon} actions={actions}>
-      <Notices />
+      <Notices steady={steady} />
       <Cards clearance={tabBarHeight} {...cards} />
     </Page>
   );

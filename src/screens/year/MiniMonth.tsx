@@ -6,7 +6,7 @@ import { countStatuses } from '../../core/entries';
 import { leadingBlanks } from '../../core/monthGrid';
 import { counted, formatMonth, monthName } from '../../core/wording';
 import { useAppState, useSetting } from '../../hooks/useAppStore';
-import { isMonthUnreadable } from '../../store/state';
+import { isMonthKnown } from '../../storage/snapshot';
 import { FONT, RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import type { MonthKey } from '../../types/model';
@@ -28,13 +28,11 @@ export function MiniMonth({
   const { hues, colors } = useTheme();
   const today = useAppState((state) => state.today);
   const entries = useAppState((state) => state.log[month]) ?? {};
-  const unreadable = useAppState(
-    (state) => state.history === 'failed' || isMonthUnreadable(state, month),
-  );
+  const known = useAppState((state) => isMonthKnown(state, month));
+  const unreadable = useAppState((state) => state.history !== 'loading') && !known;
   const blanks = leadingBlanks(month, useSetting('firstDayOfWeek'));
-  const caption = unreadable
-    ? "Couldn't read"
-    : counted(countStatuses(Object.values(entries)).WFO, 'office day');
+  const officeDays = counted(countStatuses(Object.values(entries)).WFO, 'office day');
+  const caption = known ? officeDays : unreadable ? "Couldn't read" : 'Loading…';
 
   // One path a colour: a view for each day would make the year slow to open.
   const paths = new Map<string, string>();

@@ -2,8 +2,8 @@ import { sampleEntries } from '../../dev/sampleData';
 import { days } from '../../test/entries';
 import { createPhone } from '../../test/fakePhone';
 import { afterRestart, outcomeOf, phoneWith, runStore, settle } from '../../test/runStore';
-import { DEFAULT_SETTINGS } from '../core/settings';
-import { createAppStore } from './appStore';
+import { DEFAULT_SETTINGS } from '../core/formats/settingsRecord';
+import { createAppStore } from '../store/appStore';
 
 const KEY = 'entries:2027-03';
 const FIVE = days('2027-03', { WFO: [1, 2, 3, 4, 5] }, { 1: 'A {note}' });
@@ -34,14 +34,20 @@ describe('a month that fails to read', () => {
     expect(await afterRestart(phone)).toHaveLength(6);
   });
 
-  test('is not written over when it then answers null', async () => {
-    const { phone, app } = await withMarchUnread();
-    phone.heal();
-    phone.nullAfterError = true;
-    app.toggleDay('2027-03-18', 'WFH');
+  test('on iOS stays unreadable until a restart, which finds it whole and every waiting change', async () => {
+    const phone = Object.assign(phoneWith(FIVE), { forgetsAfterError: true });
+    phone.fail(/getItem entries/, 1);
+    const app = await runStore(phone);
+    app.markDays(['2027-03-18'], 'WFH');
     await settle();
-    expect(app.state().unreadable).toEqual([KEY]);
-    expect(await afterRestart(phone)).toEqual(FIVE);
+    app.markDays(['2027-04-01'], 'WFH');
+    void app.updateSettings({ themeMode: 'dark' });
+    await outcomeOf(app.retryStorage());
+    expect(app.state()).toMatchObject({ unreadable: [KEY], saveFailed: false });
+
+    const next = await runStore(phone);
+    expect(next.entries()).toMatchObject([...FIVE, { date: '2027-03-18' }, { date: '2027-04-01' }]);
+    expect([next.state().settings.themeMode, phone.fileNames('recovery')]).toEqual(['dark', []]);
   });
 
   test('keeps the unseen note of a day marked meanwhile, and Undo brings the stored day back', async () => {
@@ -137,6 +143,11 @@ describe('a failed write', () => {
     await settle();
     return { phone, app };
   }
+
+  test('survives a restart', async () => {
+    const { phone } = await markWhileFailing(Infinity);
+    expect(await afterRestart(phone)).toMatchObject([{ date: '2027-03-18' }]);
+  });
 
   test('is retried once, unseen', async () => {
     const { phone, app } = await markWhileFailing(1);

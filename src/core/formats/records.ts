@@ -1,14 +1,18 @@
 // The stored format: which keys exist, and how their text is read and written.
-import type { DayEntry, Log, MonthKey } from '../types/model';
-import { isRealDate, monthOf, toMoment } from './dates';
-import { isStatus, isTimestamp, makeEntry } from './entries';
-import { isObject, parseJson } from './json';
-import { counted, formatMonth } from './wording';
+import type { DayEntry, Log, MonthKey } from '../../types/model';
+import { isRealDate, monthOf, toMoment } from '../dates';
+import { isStatus, isTimestamp, makeEntry } from '../entries';
+import { isObject, parseJson } from '../json';
+import { counted, formatMonth } from '../wording';
+import { migrate } from './migrations';
 
 export const SETTINGS_KEY = 'settings';
 
-/** Exists only while an import rewrites the log, and names the backup that undoes it. */
+/** Exists only while an import rewrites the log, and lists the keys of the months that it touches. */
 export const ROLLBACK_KEY = 'rollback';
+
+/** Missing once storage has erased itself. Lists the damaged copies that the safety copy knows of. */
+export const SAFETY_KEY = 'safetyCopy';
 
 const MONTH_PREFIX = 'entries:';
 
@@ -16,6 +20,8 @@ export const keyOfMonth = (month: MonthKey) => MONTH_PREFIX + month;
 export const isMonthKey = (key: string) => key.startsWith(MONTH_PREFIX);
 export const monthOfKey = (key: string): MonthKey => key.slice(MONTH_PREFIX.length);
 export const damagedCopyKey = (key: string, copy: number) => `damaged:${key}:${copy}`;
+/** Undefined for a key that is not a damaged copy's. */
+export const originalOfCopy = (key: string) => /^damaged:(.+):\d+$/.exec(key)?.[1];
 
 /** Null for a month without entries, which has no record. */
 export const monthText = (log: Log, month: MonthKey) =>
@@ -24,12 +30,14 @@ export const monthText = (log: Log, month: MonthKey) =>
 /** An object with no other inside it: one entry of a record whose outer braces are broken. */
 const INNERMOST_OBJECT = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
 
-export function readStoredEntry(value: unknown): DayEntry | undefined {
-  if (!isObject(value) || !isRealDate(value.date) || !isStatus(value.status)) return undefined;
+export function readStoredEntry(stored: unknown): DayEntry | undefined {
+  const value = isObject(stored) ? migrate('entry', stored) : {};
+  if (!isRealDate(value.date) || !isStatus(value.status)) return undefined;
   const { date, status, note } = value;
   const createdAt = isTimestamp(value.createdAt) ? value.createdAt : toMoment(date).toISOString();
   const updatedAt = isTimestamp(value.updatedAt) ? value.updatedAt : createdAt;
   return makeEntry({
+    ...value,
     date,
     status,
     note: typeof note === 'string' ? note : '',

@@ -8,6 +8,9 @@ export function createQueue() {
   };
 }
 
+/** How many months long work reads or writes before it lets the screen paint. */
+export const MONTHS_PER_BATCH = 12;
+
 /** Lets the screen paint and answer taps before long work goes on. */
 export const pause = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
 
