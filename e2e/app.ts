@@ -79,6 +79,20 @@ function drive(page, url) {
           : window.setItem;
       }, failing),
 
+    /** Sends the app to the background, and waits for a new file in one of its folders. */
+    async leave(folder = 'safety') {
+      const files = () =>
+        page.evaluate(async (name) => {
+          const root = await navigator.storage.getDirectory();
+          return Array.fromAsync((await root.getDirectoryHandle(name, { create: true })).keys());
+        }, folder);
+      await page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      });
+      await expect.poll(files).toEqual([expect.stringMatching(/json$/)]);
+    },
+
     stored: (key) => page.evaluate((name) => JSON.parse(localStorage[name] ?? '{}'), key),
 
     /** Real touch input. `to` is an element or an offset; `midway` runs before the finger lifts. */

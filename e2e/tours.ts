@@ -131,5 +131,14 @@ export const TOURS = {
     await app.tap('today-WFH');
     await app.text("Couldn't save, try again").waitFor();
     await stop('storage-faults');
+    await app.failWrites(false);
+    await app.press('OK');
+    await app.leave();
+    await page.evaluate(() => localStorage.clear());
+    await page.reload();
+    await app.text('18 days and your settings can be restored').waitFor();
+    await stop('safety-copy');
+    await app.press('Restore');
+    await app.button(/^Thursday 18 March 2027, work from home/).waitFor();
   },
 };

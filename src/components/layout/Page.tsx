@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -40,14 +40,17 @@ export function Page({ title, icon, actions, children }: PageProps) {
 export interface CardsProps extends PropsWithChildren {
   /** Room to leave under the last card. */
   clearance: number;
+  /** Nothing may move, so a card that goes leaves its room behind. */
+  steady?: boolean;
   scrollRef?: Ref<ScrollView>;
   onScrollLayout?: ViewProps['onLayout'];
 }
 
 /** A scrolling stack of cards. */
-export function Cards({ clearance, scrollRef, onScrollLayout, children }: CardsProps) {
+export function Cards({ clearance, steady, scrollRef, onScrollLayout, children }: CardsProps) {
   const styles = useStyles();
   const { width, gap } = useLayout();
+  const [height, setHeight] = useState(0);
   return (
     <ScrollView
       ref={scrollRef}
@@ -56,7 +59,14 @@ export function Cards({ clearance, scrollRef, onScrollLayout, children }: CardsP
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     >
-      <View style={[styles.column, { width, gap, paddingBottom: clearance + gap }]}>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[
+          styles.column,
+          { width, gap, paddingBottom: clearance + gap },
+          steady && { minHeight: height },
+        ]}
+      >
         {children}
       </View>
     </ScrollView>

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Text } from '../../components/basics/Text';
 import { StatusButtons } from '../../components/controls/StatusButtons';
 import { Tile } from '../../components/controls/Tile';
@@ -13,19 +12,11 @@ interface Props {
 
 export function QuickFillCard({ mode, onChange }: Props) {
   const { compact, statusButtonHeight } = useLayout();
-  const help = (
-    <Text variant="caption" tone="muted" growth="large">
-      Pick a mode, then tap days, drag across them, or tap a weekday name.
-    </Text>
-  );
   return (
     <Card washed dense={compact}>
-      <View>
-        <Text role="heading" variant="cardTitle" growth="large">
-          Quick fill
-        </Text>
-        {!compact && help}
-      </View>
+      <Text role="heading" variant="cardTitle" growth="large">
+        Quick fill
+      </Text>
       <StatusButtons name="fill" value={mode} onPress={onChange}>
         <Tile
           testID="fill-CLEAR"
@@ -37,8 +28,9 @@ export function QuickFillCard({ mode, onChange }: Props) {
           onPress={() => onChange('CLEAR')}
         />
       </StatusButtons>
-      {/* On a short screen the help would push the buttons under the tab bar. */}
-      {compact && help}
+      <Text variant="caption" tone="muted" growth="large">
+        Pick a mode, then tap days, drag across them, or tap a weekday name.
+      </Text>
     </Card>
   );
 }

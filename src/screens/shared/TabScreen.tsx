@@ -2,17 +2,14 @@ import { Cards, Page, type CardsProps, type PageProps } from '../../components/l
 import { useLayout } from '../../hooks/useLayout';
 import { Notices } from './Notices';
 
-interface Props extends PageProps, Omit<CardsProps, 'clearance'> {
-  /** The cards must not move, even if a banner above them is dealt with. */
-  steady?: boolean;
-}
+type Props = PageProps & Omit<CardsProps, 'clearance'>;
 
 /** A tab: a title row, the app's banners, and cards that scroll under the tab bar. */
-export function TabScreen({ title, icon, actions, steady, ...cards }: Props) {
+export function TabScreen({ title, icon, actions, ...cards }: Props) {
   const { tabBarHeight } = useLayout();
   return (
     <Page title={title} icon={icon} actions={actions}>
-      <Notices steady={steady} />
+      <Notices steady={cards.steady} />
       <Cards clearance={tabBarHeight} {...cards} />
     </Page>
   );
