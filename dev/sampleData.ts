@@ -1,4 +1,4 @@
-import { shiftDate, weekdayOf, workdaysOf } from '../src/core/dates';
+import { daysOfMonth, isWithin, monthsOf, shiftDate, weekdayOf } from '../src/core/dates';
 import { editEntry } from '../src/core/entries';
 import { keyOfMonth, SETTINGS_KEY } from '../src/core/formats/records';
 import { DEFAULT_SETTINGS } from '../src/core/formats/settingsRecord';
@@ -16,7 +16,10 @@ function statusFor(date: DateKey, index: number): Status {
 /** A made-up hybrid routine: every workday in the given number of days before today. */
 export function sampleEntries(today: DateKey, days: number): DayEntry[] {
   const range = { start: shiftDate(today, -days), end: shiftDate(today, -1) };
-  return workdaysOf(range, DEFAULT_SETTINGS.workdays).map((date, place, dates) => {
+  const workdays = monthsOf(range)
+    .flatMap(daysOfMonth)
+    .filter(({ date, weekday }) => isWithin(date, range) && weekday % 6 !== 0);
+  return workdays.map(({ date }, place, dates) => {
     // Counted from today, so that a longer history has the same recent months.
     const index = dates.length - place;
     const note = index % 6 === 2 ? NOTES[index % NOTES.length] : undefined;
@@ -27,6 +30,13 @@ export function sampleEntries(today: DateKey, days: number): DayEntry[] {
     );
   });
 }
+
+/** Settings that put every feature to use. */
+export const SAMPLE_SETTINGS: Partial<Settings> = {
+  officeTarget: { amount: 3, unit: 'days', window: 'week' },
+  holidayRegion: 'GB-ENG',
+  usualWeek: { 1: 'WFH', 2: 'WFO', 3: 'WFO', 4: 'WFO', 5: 'WFH' },
+};
 
 /** Storage as it would stand for someone past onboarding with these entries. */
 export function recordsFor(

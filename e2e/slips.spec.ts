@@ -6,16 +6,14 @@ const overlap = (a, b) =>
   a.y < b.y + b.height && b.y < a.y + a.height && a.x < b.x + b.width && b.x < a.x + a.width;
 
 const controls = (page) =>
-  page
-    .locator('button, [role=tab]')
-    .evaluateAll((all) =>
-      all
-        .filter((control) => !control.closest('[data-testid=snackbar]'))
-        .map((control) => ({
-          name: control.ariaLabel ?? control.textContent,
-          ...control.getBoundingClientRect().toJSON(),
-        })),
-    );
+  page.locator('button, [role=tab]').evaluateAll((all) =>
+    all
+      .filter((control) => !control.closest('[data-testid=snackbar]'))
+      .map((control) => ({
+        name: control.ariaLabel ?? control.textContent,
+        ...control.getBoundingClientRect().toJSON(),
+      })),
+  );
 
 const GAP_YESTERDAY = MARCH.filter(({ date }) => date !== '2027-03-17');
 
@@ -87,18 +85,24 @@ test('the second half of a double tap lands on nothing', async ({ app, page }) =
   await expect(app.button('Confirm')).toBeEnabled();
 });
 
-test('a Retry that works moves nothing while Undo shows', async ({ app, page }) => {
+test('a banner that comes or goes moves nothing while Undo shows', async ({ app, page }) => {
   await app.setScreen(360, 740);
   await app.open({ entries: MARCH });
+  await app.day('2027-03-01').hover();
   await app.failWrites(true);
+  const place = () => page.getByTestId('today-WFH').boundingBox();
+  const before = await place();
+  await app.doubleTap(page.getByTestId('today-OTHER'), app.button('Retry'));
+  expect(await place()).toEqual(before);
+
+  await page.clock.fastForward(5000);
+  await expect.poll(place).not.toEqual(before);
+  const underBanner = await place();
   await app.tap('today-WFH');
-  await app.button('Retry').waitFor();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1500));
-  const undo = await app.button('Undo').boundingBox();
+  await app.button('Undo').waitFor();
   await app.failWrites(false);
-  await app.button('Retry').dblclick({ force: true });
-  await expect(app.text('Everything is saved')).toBeVisible();
-  expect(await app.button('Undo').boundingBox()).toEqual(undo);
+  await app.doubleTap(app.button('Retry'), app.text('Everything is saved'));
+  expect(await place()).toEqual(underBanner);
   expect((await app.stored('entries:2027-03'))['2027-03-18'].status).toBe('WFH');
 });
 

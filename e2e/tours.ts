@@ -1,9 +1,8 @@
 // Walks through every screen and state. `stop(name)` is called at each.
-import { recordsFor, sampleEntries } from '../dev/sampleData';
+import { recordsFor, SAMPLE_SETTINGS, sampleEntries } from '../dev/sampleData';
 import { entry, MARCH } from '../test/entries';
 
 const HISTORY = [...sampleEntries('2027-03-01', 430), ...MARCH];
-const TARGET = { officeTarget: { unit: 'daysPerWeek', value: 3 } };
 
 const MESSY_CSV = [
   'Date;State;Note',
@@ -48,7 +47,7 @@ export const TOURS = {
   async 'the calendar and summary'(app, page, stop) {
     const entries = HISTORY.filter(({ date }) => date !== '2027-03-17' && date !== '2027-03-18');
     const longNote = entry('2027-03-10', 'OTHER', 'A long day of talks. '.repeat(24).slice(0, 500));
-    await app.open({ entries: [...entries, longNote], settings: TARGET });
+    await app.open({ entries: [...entries, longNote], settings: SAMPLE_SETTINGS });
     await app.text('Yesterday').waitFor();
     await stop('calendar-missed');
     await app.tap('missed-WFH');
@@ -88,8 +87,39 @@ export const TOURS = {
     await stop('target');
   },
 
+  async 'the rules'(app, page, stop) {
+    await app.open({ entries: HISTORY });
+    await app.tap('today-WFH');
+    await stop('target-offer');
+    await app.press(/^Set an office target/);
+    await app.press('Best 8 of 12 weeks');
+    await stop('target-rolling');
+    await app.press(/^More rules/);
+    await page.getByRole('switch', { name: 'Set a start date' }).click();
+    await stop('target-rules');
+    await app.press(/^Public holidays/);
+    await stop('region');
+    await app.press('United Kingdom');
+    await app.press('England');
+    await page.getByRole('switch', { name: 'Good Friday' }).click();
+    await stop('holidays');
+    await app.press('Add a holiday');
+    await stop('own-holiday');
+    await app.press('Save');
+    await app.press('Done');
+    await app.press('Save');
+    await stop('calendar-rolling');
+    await app.tap('tab-settings');
+    await page.getByRole('checkbox', { name: 'Friday' }).click();
+    await app.press('Change');
+    await stop('work-week');
+    await app.press(/^Usual week/);
+    await app.tap('usual-2-WFO');
+    await stop('usual-week');
+  },
+
   async 'settings and files'(app, page, stop) {
-    await app.open({ entries: HISTORY, settings: { ...TARGET, reminderEnabled: true } });
+    await app.open({ entries: HISTORY, settings: { ...SAMPLE_SETTINGS, reminderEnabled: true } });
     await app.tap('tab-settings');
     await stop('settings');
     await app.press('WFH colour');

@@ -139,6 +139,7 @@ export function createPhone(records = {}) {
         device: {
           tapFeedback: () => void phone.calls.push('tapFeedback'),
           uses24Hours: () => !phone.twelveHours,
+          country: () => phone.country ?? 'GB',
           applyTheme: (mode) => void phone.calls.push(`applyTheme ${mode}`),
           hideSplash: () => void phone.calls.push('hideSplash'),
         },

@@ -1,9 +1,9 @@
 // The app on a slow and failing phone, beside a plain reference. Nothing here waits for an action.
 import { monthOf } from '../src/core/dates';
+import { isMonthKnown } from '../src/core/day';
 import { allEntries } from '../src/core/log';
 import { createJournal } from '../src/storage/journal';
 import { createLogbook } from '../src/storage/logbook';
-import { isMonthKnown } from '../src/storage/snapshot';
 import { createPhone } from './fakePhone';
 import { areSame, createReference, plainDays } from './reference';
 import { launchStore, phoneWith, settle } from './runStore';

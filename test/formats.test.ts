@@ -27,7 +27,7 @@ const SETTINGS = {
   reminderTime: '17:30',
   reminderWeekdaysOnly: false,
   hapticsEnabled: false,
-  officeTarget: { unit: 'percent', value: 55 },
+  officeTarget: { amount: 55, unit: 'percent', window: 'month' },
   onboardingDone: true,
 };
 
@@ -46,6 +46,18 @@ describe('format version 1', () => {
     await app.importText(fixture('export.json'), 'merge', true);
     expect(app.entries()).toEqual(ENTRIES);
     expect(app.state().settings).toMatchObject(SETTINGS);
+  });
+
+  test('days a week stay days a week, and storage then names version 2', async () => {
+    const phone = phoneWith([], {
+      schemaVersion: 1,
+      officeTarget: { unit: 'daysPerWeek', value: 3 },
+    });
+    await runStore(phone);
+    expect(JSON.parse(phone.records.get('settings'))).toMatchObject({
+      schemaVersion: 2,
+      officeTarget: { amount: 3, unit: 'days', window: 'week' },
+    });
   });
 
   test('a CSV export', async () => {

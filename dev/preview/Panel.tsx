@@ -4,7 +4,7 @@ import { toTimeKey } from '../../src/core/dates';
 import { formatWeekdayAndDay } from '../../src/core/wording';
 import { removeAll } from '../../src/storage/fileWrites';
 import type { AppStore } from '../../src/store/appStore';
-import { recordsFor, sampleEntries } from '../sampleData';
+import { recordsFor, SAMPLE_SETTINGS, sampleEntries } from '../sampleData';
 import { files } from '../standIns/files';
 import { fireNext, setAllowed, tray } from '../standIns/notifier';
 import { faults } from '../standIns/storage';
@@ -26,7 +26,7 @@ export function Panel({ store }: { store: AppStore }) {
 
   function loadSample() {
     const entries = sampleEntries(store.state.getState().today, 450);
-    void reinstall(recordsFor(entries, { officeTarget: { unit: 'daysPerWeek', value: 3 } }));
+    void reinstall(recordsFor(entries, SAMPLE_SETTINGS));
   }
 
   function revoke() {

@@ -8,6 +8,8 @@ export const device: Device = {
   uses24Hours: () =>
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
 
+  country: () => new Intl.Locale(navigator.language).region,
+
   applyTheme(mode, background) {
     document.documentElement.style.colorScheme = mode === 'system' ? 'light dark' : mode;
     document.body.style.backgroundColor = background;

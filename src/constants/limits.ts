@@ -9,6 +9,13 @@ export const UNDO_MS = 5000;
 /** Two taps this close together are one. */
 export const DOUBLE_TAP_MS = 300;
 export const MISSED_DAY_WINDOW = 7;
+export const USUAL_DAYS_WINDOW = 31;
+export const ROLLING_WEEKS = { least: 2, most: 26 };
+/** The most office days that a target can ask of each window. */
+export const MOST_TARGET_DAYS = { week: 7, rolling: 7, month: 31, quarter: 92 };
+export const MAX_NAME_LENGTH = 60;
+/** Of any list in the settings. */
+export const MAX_LIST_LENGTH = 2000;
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_IMPORT_BYTES = 5 * MEGABYTE;

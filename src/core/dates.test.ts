@@ -1,11 +1,19 @@
 import { enterZone, ZONES } from '../../test/zones';
-import { daysOf, isRealDate, lengthOf, shiftDate, shiftMonth, weekdayOf } from './dates';
+import {
+  daysOfMonth,
+  isRealDate,
+  lengthOf,
+  monthsOf,
+  shiftDate,
+  shiftMonth,
+  weekdayOf,
+} from './dates';
 import { dayAtPoint } from './monthGrid';
 
 test.each(ZONES)('every day of a leap year and the year before follows the last, in %s', (zone) => {
   enterZone(zone);
   const range = { start: '2027-01-01', end: '2028-12-31' };
-  const days = daysOf(range);
+  const days = monthsOf(range).flatMap(daysOfMonth);
   expect([days.length, lengthOf(range)]).toEqual([731, 731]);
   days.forEach(({ date, weekday }, index) => {
     const utc = new Date(Date.UTC(2027, 0, 1 + index));

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { FIRST_DATE, FIRST_YEAR, LAST_DATE } from '../constants/limits';
 import type { DateKey, DateRange, MonthKey } from '../types/model';
 
-interface CalendarDay {
+export interface CalendarDay {
   date: DateKey;
   /** 0 is Sunday. */
   weekday: number;
@@ -83,15 +83,19 @@ export function monthsOf({ start, end }: DateRange): MonthKey[] {
   return Array.from({ length: monthIndex(end) - first + 1 }, (_, i) => monthAt(first + i));
 }
 
-export const daysOf = (range: DateRange): CalendarDay[] =>
-  monthsOf(range)
-    .flatMap(daysOfMonth)
-    .filter(({ date }) => isWithin(date, range));
+export const byDate = (a: { date: DateKey }, b: { date: DateKey }) => (a.date < b.date ? -1 : 1);
 
-export const workdaysOf = (range: DateRange, workdays: readonly number[]): DateKey[] =>
-  daysOf(range)
-    .filter(({ weekday }) => workdays.includes(weekday))
-    .map(({ date }) => date);
+export const laterOf = (a: DateKey, b: DateKey) => (a > b ? a : b);
+export const earlierOf = (a: DateKey, b: DateKey) => (a < b ? a : b);
+
+/** The days that two ranges share, if any. */
+export function overlapOf(a: DateRange, b: DateRange): DateRange | undefined {
+  const [start, end] = [laterOf(a.start, b.start), earlierOf(a.end, b.end)];
+  return start <= end ? { start, end } : undefined;
+}
+
+export const middleOf = (range: DateRange) =>
+  shiftDate(range.start, Math.floor((lengthOf(range) - 1) / 2));
 
 /** The seven weekdays in the order that a calendar shows them. */
 export const weekOrder = (firstDay: number) => [0, 1, 2, 3, 4, 5, 6].map((i) => (firstDay + i) % 7);

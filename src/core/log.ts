@@ -1,10 +1,10 @@
 import type { Changes, DateKey, DateRange, DayEntry, Log, MonthKey } from '../types/model';
-import { isWithin, monthOf, monthsOf } from './dates';
+import { byDate, isWithin, monthOf, monthsOf } from './dates';
 
 export const entryOn = (log: Log, date: DateKey) => log[monthOf(date)]?.[date];
 
 const entriesOfMonth = (log: Log, month: MonthKey): DayEntry[] =>
-  Object.values(log[month] ?? {}).sort((a, b) => (a.date < b.date ? -1 : 1));
+  Object.values(log[month] ?? {}).sort(byDate);
 
 export const entriesWithin = (log: Log, range: DateRange) =>
   monthsOf(range)
@@ -15,6 +15,15 @@ export const allEntries = (log: Log) =>
   Object.keys(log)
     .sort()
     .flatMap((month) => entriesOfMonth(log, month));
+
+/** The earliest entry, or the earliest that passes a test. */
+export function firstEntry(log: Log, test: (entry: DayEntry) => boolean = () => true) {
+  for (const month of Object.keys(log).sort()) {
+    const entry = entriesOfMonth(log, month).find(test);
+    if (entry) return entry;
+  }
+  return undefined;
+}
 
 export const countEntries = (log: Log) =>
   Object.values(log).reduce((sum, month) => sum + Object.keys(month).length, 0);

@@ -1,19 +1,23 @@
-import { MISSED_DAY_WINDOW } from '../constants/limits';
-import type { DateKey, Log } from '../types/model';
-import { monthOf, shiftDate, workdaysOf } from './dates';
-import { entryOn } from './log';
+import { MISSED_DAY_WINDOW, USUAL_DAYS_WINDOW } from '../constants/limits';
+import { shiftDate } from './dates';
+import { daysIn, type Day, type DaySource } from './day';
+import { firstEntry } from './log';
 
-const hasEntryBefore = (log: Log, date: DateKey) =>
-  Object.keys(log[monthOf(date)] ?? {}).some((marked) => marked < date) ||
-  Object.keys(log).some((month) => month < monthOf(date));
-
-/** The latest unmarked workday of the past week, unless the log only began after it. */
-export function latestMissedDay(
-  log: Log,
-  today: DateKey,
-  workdays: readonly number[],
-): DateKey | undefined {
-  const week = { start: shiftDate(today, -MISSED_DAY_WINDOW), end: shiftDate(today, -1) };
-  const missed = workdaysOf(week, workdays).findLast((date) => !entryOn(log, date));
-  return missed && hasEntryBefore(log, missed) ? missed : undefined;
+/** The open days among the last few before today, but none before the log began. */
+function gapsIn(source: DaySource, days: number): Day[] {
+  const { log, today } = source;
+  const open = daysIn(source, { start: shiftDate(today, -days), end: today }).filter(
+    ({ date, isOpen }) => isOpen && date < today,
+  );
+  const began = open.length > 0 ? (firstEntry(log)?.date ?? today) : today;
+  return open.filter(({ date }) => date > began);
 }
+
+export const latestMissedDay = (source: DaySource) =>
+  gapsIn(source, MISSED_DAY_WINDOW).at(-1)?.date;
+
+/** The days that "Mark as usual" fills, with the status of each. */
+export const missedUsualDays = (source: DaySource) =>
+  gapsIn(source, USUAL_DAYS_WINDOW).flatMap(({ date, usual }) =>
+    usual ? { date, status: usual } : [],
+  );

@@ -14,3 +14,6 @@ export function best<Item>(
   const top = Math.max(0, ...scores);
   return top > 0 ? items[scores.indexOf(top)] : undefined;
 }
+
+export const sumOf = <Item>(items: readonly Item[], amount: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + amount(item), 0);

@@ -14,7 +14,11 @@ test.each([
   ['workdays', [7]],
   ['reminderTime', '24:00'],
   ['reminderEnabled', 'yes'],
-  ['officeTarget', { unit: 'percent', value: 101 }],
+  ['officeTarget', { unit: 'percent', amount: 101, window: 'week' }],
+  ['officeTarget', { unit: 'days', amount: 3, window: 'rolling', weeks: 8, best: 9 }],
+  ['earlier', { workdays: [{ until: '2027-07-04', value: null }] }],
+  ['usualWeek', { 7: 'WFO' }],
+  ['ownHolidays', [{ date: '2027-02-30', name: 'Never', everyYear: false }]],
 ])('a bad %s (%j) is dropped and costs no other field', (field, value) => {
   expect(validSettings({ ...DEFAULT_SETTINGS, [field]: value })).toEqual({
     ...DEFAULT_SETTINGS,

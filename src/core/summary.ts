@@ -1,74 +1,59 @@
-import type { DateKey, DateRange, Log, StatusCounts } from '../types/model';
-import {
-  daysOf,
-  daysOfMonth,
-  dayNumberOf,
-  lengthOf,
-  monthAt,
-  monthIndex,
-  shiftDate,
-  weekdayOf,
-  workdaysOf,
-} from './dates';
+import type { DateRange, MonthKey, StatusCounts } from '../types/model';
+import { monthAt, monthIndex, monthsOf } from './dates';
+import { dayOn, daysIn, isMonthKnown, monthDays, type Day, type DaySource } from './day';
 import { countStatuses } from './entries';
-import { entriesWithin, entryOn } from './log';
 import { percent } from './numbers';
-
-const MOST_WEEKLY_DAYS = 14 * 7;
 
 const officeShare = ({ WFH, WFO }: StatusCounts) => percent(WFO, WFH + WFO);
 
-export function summarize(log: Log, range: DateRange, today: DateKey, workdays: readonly number[]) {
-  const entries = entriesWithin(log, range);
-  const soFar = entries.filter(({ date }) => date <= today);
+export const entriesOf = (days: readonly Day[]) => days.flatMap(({ entry }) => entry ?? []);
+
+/** The first month of the range that is not in memory, if any. */
+export const unknownMonthIn = (source: DaySource, range: DateRange) =>
+  monthsOf(range).find((month) => !isMonthKnown(source, month));
+
+/** Undefined if a month of the range is unknown. */
+export function summarize(source: DaySource, range: DateRange) {
+  if (unknownMonthIn(source, range)) return undefined;
+  const days = daysIn(source, range);
+  const entries = entriesOf(days);
+  const soFar = entries.filter(({ date }) => date <= source.today);
   const counts = countStatuses(entries);
+  const countsSoFar = countStatuses(soFar);
   return {
     counts,
+    countsSoFar,
     total: entries.length,
     planned: entries.length - soFar.length,
     officeShare: officeShare(counts),
-    officeShareSoFar: officeShare(countStatuses(soFar)),
-    unmarked: workdaysOf(range, workdays).filter((date) => date <= today && !entryOn(log, date))
-      .length,
+    officeShareSoFar: officeShare(countsSoFar),
+    unmarked: days.filter(({ date, isOpen }) => isOpen && date <= source.today).length,
   };
 }
 
-export type Summary = ReturnType<typeof summarize>;
+export type Summary = NonNullable<ReturnType<typeof summarize>>;
 
-function markedWorkdaysBackFrom(log: Log, last: DateKey, workdays: readonly number[]): number {
+/**
+ * While today is open the streak is 0, and `ifMarked` is what it would become. One that reaches an
+ * unknown month has no length.
+ */
+export function streak(source: DaySource): {
+  length?: number;
+  ifMarked?: number;
+  unknown?: MonthKey;
+} {
+  const { today } = source;
+  const waits = dayOn(source, today).isOpen;
   let length = 0;
-  for (let index = monthIndex(last); index >= 0; index--) {
+  for (let index = monthIndex(today); index >= 0; index--) {
     const month = monthAt(index);
-    for (const { date, weekday } of daysOfMonth(month).reverse()) {
-      if (!workdays.includes(weekday) || date > last) continue;
-      if (!log[month]?.[date]) return length;
-      length += 1;
-    }
+    if (!isMonthKnown(source, month)) return waits ? { length: 0 } : { unknown: month };
+    const workdays = monthDays(source, month).filter(
+      ({ date, isWorkday }) => isWorkday && date <= today,
+    );
+    const gap = workdays.findLastIndex(({ date, isOpen }) => isOpen && date < today);
+    length += workdays.length - 1 - gap;
+    if (gap >= 0) break;
   }
-  return length;
-}
-
-/** While today is an unmarked workday the streak is 0, and `ifMarked` is what it would become. */
-export function streak(log: Log, today: DateKey, workdays: readonly number[]) {
-  if (entryOn(log, today) || !workdays.includes(weekdayOf(today))) {
-    return { length: markedWorkdaysBackFrom(log, today, workdays) };
-  }
-  return { length: 0, ifMarked: markedWorkdaysBackFrom(log, shiftDate(today, -1), workdays) + 1 };
-}
-
-/** The period cut into weeks, or into months when it is longer than 14 weeks. */
-export function breakDown(log: Log, range: DateRange, firstDay: number) {
-  const byMonth = lengthOf(range) > MOST_WEEKLY_DAYS;
-  const parts: DateRange[] = [];
-  for (const { date, weekday } of daysOf(range)) {
-    const open = parts.at(-1);
-    const startsPart = byMonth ? dayNumberOf(date) === 1 : weekday === firstDay;
-    if (open && !startsPart) open.end = date;
-    else parts.push({ start: date, end: date });
-  }
-  const bars = parts.map((part) => {
-    const entries = entriesWithin(log, part);
-    return { range: part, counts: countStatuses(entries), total: entries.length };
-  });
-  return { byMonth, bars };
+  return waits ? { length: 0, ifMarked: length } : { length };
 }

@@ -1,6 +1,7 @@
 import { STATUS_INFO, STATUSES } from '../constants/statuses';
-import type { DateKey, DateRange, DayEntry, MonthKey, Status, StatusCounts } from '../types/model';
+import type { DateKey, DateRange, MonthKey, Status, StatusCounts } from '../types/model';
 import { dayNumberOf, monthNumberOf, monthOf, shiftDate, weekdayOf, yearOf } from './dates';
+import type { Day } from './day';
 
 const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
@@ -24,7 +25,7 @@ export const formatMonth = (month: MonthKey, width?: Width) =>
   `${monthName(month, width)} ${yearOf(month)}`;
 
 /** "18 March" */
-const formatDay = (date: DateKey, width?: Width) =>
+export const formatDay = (date: DateKey, width?: Width) =>
   `${dayNumberOf(date)} ${monthName(date, width)}`;
 
 /** "18 March 2027" */
@@ -41,6 +42,23 @@ export function formatRange({ start, end }: DateRange): string {
   if (monthOf(start) === monthOf(end)) return `${dayNumberOf(start)} – ${formatDate(end)}`;
   const from = yearOf(start) === yearOf(end) ? formatDay : formatDate;
   return `${from(start, 'short')} – ${formatDate(end, 'short')}`;
+}
+
+/** "12 Mar", or in another year "12 Mar 2027". */
+export const formatShortDay = (date: DateKey, today: DateKey) =>
+  (yearOf(date) === yearOf(today) ? formatDay : formatDate)(date, 'short');
+
+/** A short name for whole months, such as "March", "Jan – Mar 2026" or "2026". Else the dates. */
+export function formatPeriod(range: DateRange, today: DateKey): string {
+  const { start, end } = range;
+  const wholeMonths = dayNumberOf(start) === 1 && dayNumberOf(shiftDate(end, 1)) === 1;
+  if (!wholeMonths || yearOf(start) !== yearOf(end)) return formatRange(range);
+  if (monthNumberOf(end) - monthNumberOf(start) === 11) return `${yearOf(start)}`;
+  const months =
+    monthOf(start) === monthOf(end)
+      ? monthName(start)
+      : `${monthName(start, 'short')} – ${monthName(end, 'short')}`;
+  return yearOf(start) === yearOf(today) ? months : `${months} ${yearOf(start)}`;
 }
 
 /** "today", "yesterday", "tomorrow", "Fri 12 Mar", or in another year "Fri 12 Mar 2027". */
@@ -69,6 +87,14 @@ export const plural = (count: number, noun: string, many = `${noun}s`) =>
 export const counted = (count: number, noun: string, many?: string) =>
   `${count} ${plural(count, noun, many)}`;
 
+/** The parts that are there, with a dot between them. */
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** "a, b and c" */
+export const listed = (names: readonly string[]) =>
+  names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : (names[0] ?? '');
+
 /** Holds the visible label too, so that voice control finds the button by what it shows. */
 export function spokenStatus(status: Status): string {
   const { label, words } = STATUS_INFO[status];
@@ -78,8 +104,10 @@ export function spokenStatus(status: Status): string {
 export const spokenCounts = (counts: StatusCounts) =>
   STATUSES.map((status) => `${counts[status]} ${STATUS_INFO[status].words}`).join(', ');
 
-export const spokenDay = (date: DateKey, entry: DayEntry | undefined, isToday: boolean) =>
+export const spokenDay = ({ date, entry, known, holiday, usual }: Day, isToday: boolean) =>
   `${formatWeekdayAndDay(date)} ${yearOf(date)}, ` +
-  (entry ? STATUS_INFO[entry.status].words : 'not marked') +
+  (entry ? STATUS_INFO[entry.status].words : known ? 'not marked' : 'not read') +
   (entry?.note ? ', has a note' : '') +
+  (holiday ? `, ${holiday}` : '') +
+  (usual ? `, usually ${STATUS_INFO[usual].words}` : '') +
   (isToday ? ', today' : '');

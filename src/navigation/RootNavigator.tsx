@@ -5,10 +5,13 @@ import { useAppState, useServices } from '../hooks/useAppStore';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { DaySheet } from '../screens/day/DaySheet';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { HolidaysScreen } from '../screens/holidays/HolidaysScreen';
+import { OwnHolidaySheet } from '../screens/holidays/OwnHolidaySheet';
 import { ImportDetailsScreen } from '../screens/import/ImportDetailsScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { TargetSheet } from '../screens/target/TargetSheet';
+import { TargetScreen } from '../screens/target/TargetScreen';
+import { UsualWeekSheet } from '../screens/usualWeek/UsualWeekSheet';
 import { YearScreen } from '../screens/year/YearScreen';
 import { areSettingsKnown } from '../storage/snapshot';
 import { ReduceMotionContext } from '../theme/useMotion';
@@ -76,10 +79,13 @@ export function RootNavigator() {
           }}
         >
           <Stack.Screen name="Day" getComponent={() => DaySheet} />
-          <Stack.Screen name="Target" getComponent={() => TargetSheet} />
+          <Stack.Screen name="OwnHoliday" getComponent={() => OwnHolidaySheet} />
+          <Stack.Screen name="UsualWeek" getComponent={() => UsualWeekSheet} />
         </Stack.Group>
         <Stack.Group screenLayout={modalLayer} screenOptions={{ presentation: 'fullScreenModal' }}>
           <Stack.Screen name="Year" getComponent={() => YearScreen} />
+          <Stack.Screen name="Target" getComponent={() => TargetScreen} />
+          <Stack.Screen name="Holidays" getComponent={() => HolidaysScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="ImportDetails" getComponent={() => ImportDetailsScreen} />

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -14,6 +14,8 @@ export const device: Device = {
   },
 
   uses24Hours: () => getCalendars()[0].uses24hourClock ?? true,
+
+  country: () => getLocales()[0].regionCode ?? undefined,
 
   applyTheme(mode, background) {
     Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode);

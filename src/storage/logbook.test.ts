@@ -105,10 +105,11 @@ describe('a damaged month', () => {
 
 describe('settings', () => {
   test('that cannot be read are left alone, reminders too, and later merged', async () => {
-    const phone = phoneWith([], { themeMode: 'dark', reminderEnabled: true });
+    const phone = phoneWith([], { themeMode: 'dark', reminderEnabled: true, workdays: [0] });
     phone.fail(/getItem settings/);
     const app = await runStore(phone);
     await outcomeOf(app.updateSettings({ firstDayOfWeek: 0 }));
+    await outcomeOf(app.updateSettings({ workdays: [1, 2, 3, 4, 5, 6] }));
     expect(phone.callsTo(/setItem|cancelAll/)).toEqual([]);
     phone.heal();
     await outcomeOf(app.retryStorage());
@@ -116,6 +117,7 @@ describe('settings', () => {
       themeMode: 'dark',
       reminderEnabled: true,
       firstDayOfWeek: 0,
+      workdays: [0],
     });
   });
 

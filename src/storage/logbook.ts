@@ -73,9 +73,10 @@ export function createLogbook(
     acknowledgeDamage,
     secure,
 
-    /** Reads only what the first screen shows. */
-    async start(months: readonly MonthKey[]) {
-      await load([SETTINGS_KEY, ...months.map(keyOfMonth)]);
+    /** Reads only what the first screen shows, which depends on the settings. */
+    async start(monthsFor: (settings: Settings) => readonly MonthKey[]) {
+      await load([SETTINGS_KEY]);
+      await load(monthsFor(memory.snapshot().settings).map(keyOfMonth));
       // Only the safety copy tells a new user from one whose storage was erased.
       if (reader.isOpen() && !memory.snapshot().settings.onboardingDone) await catchUp();
       memory.update({ ready: true });
@@ -103,7 +104,7 @@ export function createLogbook(
       return save();
     },
 
-    giveUpUnreadable: () => enqueue(async () => reader.giveUp()).then(catchUp),
+    giveUpUnreadable: () => succeeds(enqueue(reader.giveUp)).then(catchUp),
     restoreSafetyCopy: () => enqueue(safetyCopy.restore).then(acknowledgeDamage).then(secure),
     discardSafetyCopy: () => enqueue(safetyCopy.discard),
     rewrite: (rewrite: Rewrite) =>

@@ -64,6 +64,7 @@ export function createMemory(listener: MemoryListener) {
         const { valid, foreign } = readSettings(fields);
         if (fields !== parsed) damagedText = text;
         newerFormat ||= isNewerFormat(fields.schemaVersion);
+        if (Number(fields.schemaVersion) < SCHEMA_VERSION) unsaved.add(key);
         foreignSettings = foreign;
         settingsChanges = { ...valid, ...settingsChanges };
         settings = { ...DEFAULT_SETTINGS, ...settingsChanges };
@@ -118,6 +119,12 @@ export function createMemory(listener: MemoryListener) {
     },
 
     changeSettings(patch: Partial<Settings>) {
+      // A list that was edited from its default would replace the stored one, which no one has seen.
+      if (
+        !whole.has(SETTINGS_KEY) &&
+        Object.values(patch).some((value) => typeof value === 'object')
+      )
+        return;
       settingsChanges = { ...settingsChanges, ...patch };
       unsaved.add(SETTINGS_KEY);
       update({

@@ -58,15 +58,18 @@ export function createReader(
     );
   }
 
-  async function open() {
+  /** `givingUp` passes over a journal or a rollback key that cannot be read. */
+  async function open(givingUp = false) {
     if (opened) return;
+    if (givingUp && !journal.isRead()) await journal.clear();
     if (!journal.isRead()) {
       const { schemaVersion, ...work } = await journal.read();
       if (isNewerFormat(schemaVersion)) memory.update({ newerFormat: true });
       else resume(work);
     }
     await records.list();
-    const rollback = memory.isWhole(ROLLBACK_KEY) ? null : await records.read(ROLLBACK_KEY);
+    const cutShort = records.has(ROLLBACK_KEY) && !memory.isWhole(ROLLBACK_KEY);
+    const rollback = !cutShort ? null : givingUp ? '' : await records.read(ROLLBACK_KEY);
     if (rollback !== null) await recoverWithoutJournal(rollback);
     opened = true;
   }
@@ -112,9 +115,12 @@ export function createReader(
     },
 
     /** Counts what cannot be read as damaged, so that it may be written over. */
-    giveUp() {
-      if (!opened) return;
-      publish(memory.snapshot().unreadable.map((key) => ({ key, text: '', whole: true })));
+    async giveUp() {
+      if (!opened) return open().catch(() => open(true));
+      const { unreadable } = memory.snapshot();
+      publish(unreadable.map((key) => ({ key, text: '', whole: true })));
+      // Writing them leaves the trace that keeps the safety copy on offer.
+      memory.markUnsaved(unreadable);
     },
   };
 }

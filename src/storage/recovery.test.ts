@@ -80,3 +80,11 @@ test('an import that release 1.0 left cut short is rolled back, and later marks 
   phone.folders.exports.clear();
   expect(await afterRestart(phone)).toEqual([...OLD, later]);
 });
+
+test('a journal that can never be read can be given up, which leaves its months in doubt', async () => {
+  const { phone } = await cutShort();
+  phone.fail(/readFile/);
+  const app = await runStore(phone);
+  await outcomeOf(app.giveUpUnreadable());
+  expect(app.state()).toMatchObject({ history: 'loaded', importCutShort: true });
+});

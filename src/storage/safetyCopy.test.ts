@@ -75,3 +75,20 @@ test.each([
     null,
   ]);
 });
+
+test('on iOS a month that is given up stays on offer after a restart', async () => {
+  const phone = Object.assign(await phoneWithCopy(), { forgetsAfterError: true });
+  phone.fail(/getItem entries:2027-02/, 1);
+  await visit(phone, (app) => app.giveUpUnreadable().then(() => app.markToday('WFO')));
+  expect((await visit(phone)).state().safetyOffer).toEqual({ days: 2, settings: false });
+});
+
+test('a garbled note comes back, and a day deleted meanwhile does not', async () => {
+  const phone = await phoneWithCopy();
+  phone.records.set(FEBRUARY, `${phone.records.get(FEBRUARY)}?`);
+  phone.records.set('entries:2027-03', phone.records.get('entries:2027-03').replace('"Kept"', '7'));
+  const app = await runStore(phone);
+  app.deleteDay('2027-02-01');
+  await outcomeOf(app.restoreSafetyCopy());
+  expect(app.entries()).toEqual(DAYS.slice(1));
+});

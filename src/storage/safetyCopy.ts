@@ -1,19 +1,26 @@
 import { monthOf } from '../core/dates';
-import { mergeUnseen } from '../core/entries';
+import { hasSameContent, mergeUnseen } from '../core/entries';
 import { readBackup, toJson } from '../core/formats/jsonFile';
 import { keyOfMonth, originalOfCopy, SAFETY_KEY, SETTINGS_KEY } from '../core/formats/records';
 import { changedFromDefault } from '../core/formats/settingsRecord';
 import { isSameJson, parseJson } from '../core/json';
 import { allEntries, entryOn, isEmpty } from '../core/log';
-import type { Contents } from '../types/model';
+import type { Contents, DayEntry, Settings } from '../types/model';
 import type { Places } from './places';
 import { isFullyRead } from './snapshot';
 import type { Writer } from './writer';
 
+/** The lost settings, under any that the user has set since. */
+const beneath = (current: Settings, lost?: Partial<Settings>) => ({
+  ...current,
+  ...lost,
+  ...changedFromDefault(current),
+});
+
 /** A private copy of everything, for the day that the key-value store erases or garbles itself. */
 export function createSafetyCopy({ memory, records, safetyFile }: Places, writer: Writer) {
-  /** Until this run has looked for losses, the copy may be all that is left, and is frozen. */
-  let reviewed = false;
+  /** Until this run has looked for them, the copy may be all that is left, and is frozen. */
+  let losses: Awaited<ReturnType<typeof findLosses>> | undefined;
   let copied: Contents | undefined;
 
   const damagedCopies = () => records.keys().filter(originalOfCopy);
@@ -31,22 +38,26 @@ export function createSafetyCopy({ memory, records, safetyFile }: Places, writer
     const harmed = await harmedKeys();
     const isHarmed = (key: string) => harmed === 'all' || harmed.includes(key);
     const copy = harmed.length > 0 ? readBackup((await safetyFile.read()) ?? '') : undefined;
-    const { log, settings } = memory.snapshot();
-    const entries = (copy?.entries ?? []).filter(
-      ({ date, createdAt }) =>
-        isHarmed(keyOfMonth(monthOf(date))) && entryOn(log, date)?.createdAt !== createdAt,
-    );
-    const restored = { ...settings, ...copy?.settings, ...changedFromDefault(settings) };
-    const lostSettings = isHarmed(SETTINGS_KEY) && !isSameJson(restored, settings);
-    return { entries, settings: lostSettings ? restored : undefined };
+    const { log, settings, importCutShort } = memory.snapshot();
+    const days = (copy?.entries ?? []).flatMap((entry) => {
+      if (!isHarmed(keyOfMonth(monthOf(entry.date)))) return [];
+      const now = entryOn(log, entry.date);
+      if (now?.createdAt !== entry.createdAt) return { entry, altered: undefined };
+      // The user's own edits move `updatedAt`. So does an import, but that one never finished.
+      const isAltered =
+        !hasSameContent(now, entry) && (importCutShort || now.updatedAt === entry.updatedAt);
+      return isAltered ? { entry, altered: now as DayEntry | undefined } : [];
+    });
+    const lostSettings =
+      isHarmed(SETTINGS_KEY) && !isSameJson(beneath(settings, copy?.settings), settings);
+    return { days, settings: lostSettings ? copy?.settings : undefined };
   }
 
   async function review() {
-    if (reviewed || !isFullyRead(memory.snapshot()) || writer.isErasing()) return;
-    const { entries, settings } = await findLosses();
-    reviewed = true;
-    if (entries.length === 0 && !settings) return;
-    memory.update({ safetyOffer: { days: entries.length, settings: settings !== undefined } });
+    if (losses || !isFullyRead(memory.snapshot()) || writer.isErasing()) return;
+    const { days, settings } = (losses = await findLosses());
+    if (days.length === 0 && !settings) return;
+    memory.update({ safetyOffer: { days: days.length, settings: settings !== undefined } });
   }
 
   return {
@@ -57,7 +68,7 @@ export function createSafetyCopy({ memory, records, safetyFile }: Places, writer
       await review();
       const snapshot = memory.snapshot();
       const { log, settings, safetyOffer } = snapshot;
-      if (!reviewed || safetyOffer || !isFullyRead(snapshot)) return;
+      if (!losses || safetyOffer || !isFullyRead(snapshot)) return;
       if (log === copied?.log && settings === copied.settings) return;
       if (isEmpty(log)) return safetyFile.clear();
       const text = toJson(allEntries(log), '', settings);
@@ -70,12 +81,14 @@ export function createSafetyCopy({ memory, records, safetyFile }: Places, writer
 
     /** Days marked since the loss stay as they are, and get their old notes back. */
     async restore() {
-      if (!memory.snapshot().safetyOffer) return;
-      const { entries, settings } = await findLosses();
-      const { log } = memory.snapshot();
-      const merged = entries.map((lost) => [lost.date, mergeUnseen(lost, entryOn(log, lost.date))]);
-      memory.changeDays(Object.fromEntries(merged));
-      if (settings) memory.changeSettings(settings);
+      const { log, settings, safetyOffer } = memory.snapshot();
+      if (!safetyOffer || !losses) return;
+      const restored = losses.days.map(({ entry, altered }) => {
+        const now = entryOn(log, entry.date);
+        return [entry.date, now === altered ? entry : mergeUnseen(entry, now)];
+      });
+      memory.changeDays(Object.fromEntries(restored));
+      if (losses.settings) memory.changeSettings(beneath(settings, losses.settings));
       memory.replace({ safetyOffer: null });
     },
 

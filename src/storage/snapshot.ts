@@ -1,18 +1,12 @@
+import type { DaySource } from '../core/day';
 import { describeRecords, SETTINGS_KEY } from '../core/formats/records';
 import { DEFAULT_SETTINGS } from '../core/formats/settingsRecord';
 import { isEmpty } from '../core/log';
-import type { Log, MonthKey, Settings } from '../types/model';
 
 /** All that the storage layer tells the rest of the app. */
-export interface Snapshot {
+export interface Snapshot extends Omit<DaySource, 'today'> {
   /** The settings and the months around today have been read, or have failed to. */
   ready: boolean;
-  /** Whether every month has been tried. `failed`: storage could not even be opened. */
-  history: 'loading' | 'loaded' | 'failed';
-  log: Log;
-  settings: Settings;
-  /** Stored months that `log` does not hold, because they are still loading or unreadable. */
-  unreadMonths: ReadonlySet<MonthKey>;
   /** Keys of the records whose read failed. They are never written over. */
   unreadable: readonly string[];
   /** Keys of the damaged records that the user has yet to acknowledge. */
@@ -40,12 +34,6 @@ export const FIRST_SNAPSHOT: Snapshot = {
   safetyOffer: null,
 };
 
-/** In any other month, a day may only look unmarked. */
-export const isMonthKnown = (
-  { history, unreadMonths }: Pick<Snapshot, 'history' | 'unreadMonths'>,
-  month: MonthKey,
-) => history !== 'failed' && !unreadMonths.has(month);
-
 export const isFullyRead = ({ history, unreadable }: Snapshot) =>
   history === 'loaded' && unreadable.length === 0;
 
@@ -55,6 +43,9 @@ export const describeUnreadable = ({ history, unreadable }: Snapshot) =>
 
 /** True only once it is certain: an unread month may hold entries. */
 export const hasNoEntries = (snapshot: Snapshot) => isFullyRead(snapshot) && isEmpty(snapshot.log);
+
+export const areSettingsUnreadable = ({ unreadable }: Snapshot) =>
+  unreadable.includes(SETTINGS_KEY);
 
 /** False while `settings` holds defaults in place of the user's own. */
 export const areSettingsKnown = ({ ready, unreadable, damaged, safetyOffer }: Snapshot) =>

@@ -1,4 +1,4 @@
-import { ROLLBACK_KEY } from '../core/formats/records';
+import { ROLLBACK_KEY, SETTINGS_KEY } from '../core/formats/records';
 import { Refusal, UPDATE_NEEDED } from '../core/refusal';
 import { isBackup } from './exportFolder';
 import { isTemporary } from './fileWrites';
@@ -9,6 +9,10 @@ import { succeeds } from './queue';
 /** Brings storage up to date with memory. What cannot be written waits in the journal. */
 export function createWriter({ memory, records, journal, safetyFile, exportFolder }: Places) {
   let chores: Omit<PendingWork, 'records'> = {};
+
+  /** Until the settings have named the format, what looks damaged may only be newer. */
+  const isWritable = ({ whole, damagedText }: PendingRecord) =>
+    whole && (damagedText === undefined || memory.isWhole(SETTINGS_KEY));
 
   async function write(record: PendingRecord) {
     const { key, text } = record;
@@ -21,7 +25,7 @@ export function createWriter({ memory, records, journal, safetyFile, exportFolde
 
   /** Tries each, and takes those written out of `left`. One may make room for another. */
   async function writeAll(left: Set<PendingRecord>, isDue: (record: PendingRecord) => boolean) {
-    const due = [...left].filter((record) => record.whole && isDue(record));
+    const due = [...left].filter((record) => isWritable(record) && isDue(record));
     const errors: unknown[] = [];
     for (const record of due) {
       await write(record).then(

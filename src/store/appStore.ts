@@ -1,5 +1,8 @@
-import { monthOf, shiftMonth } from '../core/dates';
+import { monthOf, monthsOf, shiftMonth } from '../core/dates';
+import { monthsFrom } from '../core/periods';
+import { rangeOfWindow, runOf } from '../core/target/windows';
 import { createLogbook } from '../storage/logbook';
+import type { DateKey, MonthKey, Settings } from '../types/model';
 import type { Services } from '../types/services';
 import { createEntryActions } from './entryActions';
 import { createFillActions } from './fillActions';
@@ -7,6 +10,19 @@ import { createReminders } from './reminders';
 import { createState, refreshToday } from './state';
 import { createSteps, type Steps } from './steps';
 import { createTransferActions } from './transferActions';
+
+/** This month and the last, and those that the target's card counts. */
+function firstMonths({ officeTarget, firstDayOfWeek }: Settings, today: DateKey): MonthKey[] {
+  const month = monthsFrom(monthOf(today));
+  const months = [monthOf(today), shiftMonth(today, -1)];
+  if (!officeTarget) return months;
+  const windowOn = (date: DateKey) => rangeOfWindow(officeTarget, date, firstDayOfWeek);
+  const counted = runOf(officeTarget, {
+    start: windowOn(month.start).start,
+    end: windowOn(month.end).end,
+  });
+  return [...months, ...monthsOf(counted)];
+}
 
 /** Builds the app's state and actions on the given services, and starts reading storage. */
 export function createAppStore(services: Services) {
@@ -51,8 +67,7 @@ export function createAppStore(services: Services) {
     leaveForeground: logbook.secure,
   };
 
-  const month = monthOf(state.getState().today);
-  void logbook.start([month, shiftMonth(month, -1)]);
+  void logbook.start((settings) => firstMonths(settings, state.getState().today));
   return { state, actions, services };
 }
 

@@ -140,6 +140,7 @@ describe('Quick fill', () => {
     const app = await start(phone);
     await settle();
     app.fillRange({ start: '2027-01-04', end: '2027-01-08' }, 'WFO');
+    app.fillDay('2027-01-05', 'WFO');
     app.fillWeekday('2027-01', 2, 'WFO');
     expect(app.state().message.text).toBe(`Nothing changed: January 2027 ${why}`);
     phone.heal();

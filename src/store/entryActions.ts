@@ -2,7 +2,8 @@ import { DOUBLE_TAP_MS } from '../constants/limits';
 import { describeMark, nameDays } from '../core/changeWording';
 import { editEntry, hasSameContent } from '../core/entries';
 import { changesFor, entryOn } from '../core/log';
-import { capitalize } from '../core/wording';
+import { missedUsualDays } from '../core/missedDay';
+import { capitalize, counted } from '../core/wording';
 import type { DateKey, FillMode, Status } from '../types/model';
 import { refreshToday, type StateStore } from './state';
 import type { Steps } from './steps';
@@ -66,6 +67,16 @@ export function createEntryActions(state: StateStore, steps: Steps) {
       if (today === shown) return toggleDay(today, status);
       // Midnight has passed unseen. The buttons showed another day, so the tap cannot mean "clear".
       if (!isSecondTap(today + status)) markDays([today], status);
+    },
+
+    markUsualDays() {
+      const days = missedUsualDays(state.getState());
+      if (days.length === 0) return;
+      const now = new Date().toISOString();
+      steps.change(
+        Object.fromEntries(days.map((day) => [day.date, editEntry(undefined, day, now)])),
+        `${counted(days.length, 'day')} marked as usual`,
+      );
     },
 
     saveDay(date: DateKey, status: Status, note: string) {

@@ -1,8 +1,8 @@
 import { STATUS_INFO } from '../constants/statuses';
-import { daysOf, daysOfMonth, monthOf, workdaysOf } from '../core/dates';
+import { monthOf } from '../core/dates';
+import { daysIn, isMonthKnown, monthDays } from '../core/day';
 import { entryOn } from '../core/log';
 import { formatMonth, weekdayName } from '../core/wording';
-import { isMonthKnown } from '../storage/snapshot';
 import type { DateKey, DateRange, FillMode, MonthKey } from '../types/model';
 import type { EntryActions, HeldBack } from './entryActions';
 import type { StateStore } from './state';
@@ -23,13 +23,17 @@ export function createFillActions(state: StateStore, { say }: Steps, entries: En
 
   /** A drag passes over days off, but clears whatever it crosses. */
   const draggedDays = (range: DateRange, mode: FillMode) =>
-    mode === 'CLEAR'
-      ? daysOf(range).map(({ date }) => date)
-      : workdaysOf(range, state.getState().settings.workdays);
+    daysIn(state.getState(), range).flatMap((day) =>
+      mode === 'CLEAR' || day.isWorkday ? day.date : [],
+    );
 
   return {
     previewDrag(range: DateRange | null, mode: FillMode) {
       state.setState({ fillPreview: range && { dates: draggedDays(range, mode), mode } });
+    },
+
+    fillDay(date: DateKey, mode: FillMode): HeldBack {
+      if (!isBlind(monthOf(date))) return entries.toggleDay(date, mode, { countReplaced: true });
     },
 
     /** The range lies in one month. */
@@ -46,10 +50,12 @@ export function createFillActions(state: StateStore, { say }: Steps, entries: En
 
     fillWeekday(month: MonthKey, weekday: number, mode: FillMode): HeldBack {
       if (entries.isSecondTap(`${month} ${weekday} ${mode}`) || isBlind(month)) return;
-      const dates = daysOfMonth(month).flatMap((day) => (day.weekday === weekday ? day.date : []));
-      if (mode === 'CLEAR') return entries.clearDays(dates);
-      const unmarked = dates.filter((date) => !statusOn(date));
-      if (unmarked.length === 0) return say(`Every ${weekdayName(weekday)} is already marked`);
+      const days = monthDays(state.getState(), month).filter((day) => day.weekday === weekday);
+      if (mode === 'CLEAR') return entries.clearDays(days.map(({ date }) => date));
+      const unmarked = days.flatMap(({ date, entry, holiday }) => (entry || holiday ? [] : date));
+      const orHoliday = days.every(({ entry }) => entry) ? '' : ' or a holiday';
+      if (unmarked.length === 0)
+        return say(`Every ${weekdayName(weekday)} is already marked${orHoliday}`);
       entries.markDays(unmarked, mode);
     },
   };

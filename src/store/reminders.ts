@@ -1,9 +1,10 @@
 import { monthOf } from '../core/dates';
+import { isMonthKnown } from '../core/day';
 import { entryOn } from '../core/log';
 import { planReminders, REMINDER_TEXT } from '../core/reminderPlan';
 import type { Logbook } from '../storage/logbook';
 import { createQueue, pause, succeeds } from '../storage/queue';
-import { areSettingsKnown, isMonthKnown } from '../storage/snapshot';
+import { areSettingsKnown } from '../storage/snapshot';
 import type { Notifier, ReminderResponse } from '../types/services';
 import type { EntryActions } from './entryActions';
 import type { StateStore } from './state';
@@ -30,7 +31,7 @@ export function createReminders({ state, notifier, logbook, markDays }: Parts) {
   async function applyPlan() {
     const current = state.getState();
     if (current.history !== 'loaded' || !areSettingsKnown(current)) return;
-    const plan = planReminders(current.log, current.settings, new Date());
+    const plan = planReminders(current, new Date());
     const wanted = JSON.stringify(plan);
     if (wanted !== applied) {
       applied = wanted;

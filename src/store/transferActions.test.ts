@@ -40,7 +40,7 @@ describe('export', () => {
     expect(phone.fileNames()).toEqual(['dayperch-2027-03-18.json', 'dayperch-2027-03-18-2.json']);
     expect(JSON.parse(phone.fileText(whole))).toMatchObject({
       app: 'work-mode-tracker',
-      schemaVersion: 1,
+      schemaVersion: 2,
       entries: OLD,
       settings: { themeMode: 'dark' },
     });

@@ -1,6 +1,6 @@
 import type { Settings } from '../types/model';
 import { mix, textOn, withAlpha } from './color';
-import { ACCENTS, BLACK, SURFACES, SWATCHES } from './palette';
+import { ACCENTS, BLACK, GREEN, SURFACES, SWATCHES } from './palette';
 import type { Hue, Theme } from './types';
 
 export function buildTheme(
@@ -28,6 +28,7 @@ export function buildTheme(
     colors: {
       ...surfaces,
       accent,
+      faint: mix(surfaces.muted, surfaces.card, 0.55),
       wash: mix(accent, surfaces.card, 0.09),
       scrim: withAlpha(BLACK, dark ? 0.62 : 0.45),
       frost: withAlpha(surfaces.card, 0.8),
@@ -46,6 +47,7 @@ export function buildTheme(
       sky: hue(SWATCHES.Sky),
       amber: hue(SWATCHES.Amber),
       coral: hue(SWATCHES.Coral),
+      green: hue(GREEN),
     },
     cardShadow: `0 4px 16px ${dark ? withAlpha(BLACK, 0.3) : withAlpha(accent, 0.07)}`,
   };

@@ -1,6 +1,8 @@
 export const WHITE = '#FFFFFF';
 export const INK = '#14151A';
 export const BLACK = '#000000';
+/** A target that is met. No status can take it. */
+export const GREEN = '#16A34A';
 
 export const SURFACES = {
   light: {

@@ -14,7 +14,8 @@ export interface Hue {
   glow: string;
 }
 
-export type HueName = Status | 'accent' | 'danger' | 'neutral' | 'sky' | 'amber' | 'coral';
+export type HueName =
+  Status | 'accent' | 'danger' | 'neutral' | 'sky' | 'amber' | 'coral' | 'green';
 
 export interface Theme {
   dark: boolean;
@@ -25,6 +26,8 @@ export interface Theme {
     line: string;
     text: string;
     muted: string;
+    /** For a hint that must not pass for a mark. Never for text. */
+    faint: string;
     danger: string;
     accent: string;
     wash: string;

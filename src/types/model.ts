@@ -23,7 +23,7 @@ export interface DayEntry {
   updatedAt: string;
 }
 
-type MonthEntries = Readonly<Record<DateKey, DayEntry>>;
+export type MonthEntries = Readonly<Record<DateKey, DayEntry>>;
 
 export type Log = Readonly<Record<MonthKey, MonthEntries>>;
 
@@ -33,8 +33,36 @@ export type Changes = Readonly<Record<DateKey, DayEntry | null>>;
 export type StatusCounts = Record<Status, number>;
 
 export interface OfficeTarget {
-  unit: 'daysPerWeek' | 'percent';
-  value: number;
+  /** Of a rolling target, for one week. */
+  amount: number;
+  unit: 'days' | 'percent';
+  window: 'week' | 'month' | 'quarter' | 'rolling';
+  /** Rolling only: the length of the run, and how many of its weeks count. */
+  weeks?: number;
+  best?: number;
+  /** Rolling only: extra days make up for other weeks. On when absent. */
+  carryOver?: boolean;
+  /** What holidays, Leave and Other do. `lower` when absent. */
+  daysOff?: 'lower' | 'office' | 'ignore';
+  otherIsOffice?: boolean;
+  start?: DateKey;
+  /** Set once the setting of that name has changed, since a target keeps its weeks. */
+  firstDayOfWeek?: 0 | 1;
+}
+
+export interface OwnHoliday {
+  date: DateKey;
+  name: string;
+  everyYear: boolean;
+}
+
+/** The settings that keep their earlier values, so that a change leaves the past alone. */
+export type DatedRule = 'workdays' | 'officeTarget' | 'holidayRegion';
+
+export interface EarlierValue<Rule extends DatedRule> {
+  /** Its last day. */
+  until: DateKey;
+  value: NonNullable<Settings[Rule]> | null;
 }
 
 export interface Settings {
@@ -50,6 +78,16 @@ export interface Settings {
   reminderWeekdaysOnly: boolean;
   hapticsEnabled: boolean;
   officeTarget?: OfficeTarget;
+  /** Calendar has offered a target, which it does once. */
+  targetOffered?: boolean;
+  holidayRegion?: string;
+  /** Without a date, it is off every year. */
+  holidaysOff?: readonly { name: string; date?: DateKey }[];
+  ownHolidays?: readonly OwnHoliday[];
+  /** Oldest first. */
+  earlier?: { [Rule in DatedRule]?: readonly EarlierValue<Rule>[] };
+  /** By weekday. */
+  usualWeek?: Readonly<Partial<Record<number, Status>>>;
   onboardingDone: boolean;
   schemaVersion: number;
 }

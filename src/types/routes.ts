@@ -15,6 +15,9 @@ export type StackRoutes = {
   Day: { date: DateKey };
   Year: { year: number };
   Target: undefined;
+  Holidays: undefined;
+  OwnHoliday: { date: DateKey };
+  UsualWeek: undefined;
   Export: undefined;
   Import: undefined;
   ImportDetails: ImportDetails;

@@ -80,6 +80,8 @@ export interface DateTimeInputProps {
 export interface Device {
   tapFeedback(): void;
   uses24Hours(): boolean;
+  /** The phone's region, such as `US`. */
+  country(): string | undefined;
   /** Themes what the system draws: the window, the keyboard and the pickers. */
   applyTheme(mode: Settings['themeMode'], background: string): void;
   hideSplash(): void;

@@ -33,7 +33,7 @@ test('one mark redraws one cell and writes one record, with ten years stored', a
   const phone = await runApp(phoneWith(sampleEntries('2027-03-18', 3650)));
   spokenDay.mockClear();
   await tap('today-WFO');
-  expect(spokenDay.mock.calls.map(([date]) => date)).toEqual(['2027-03-18']);
+  expect(spokenDay.mock.calls.map(([{ date }]) => date)).toEqual(['2027-03-18']);
   expect(phone.callsTo(/setItem/)).toEqual(['setItem entries:2027-03']);
 });
 

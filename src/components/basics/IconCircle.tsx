@@ -4,11 +4,17 @@ import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
-export function IconCircle({ icon, hue }: { icon: IconName; hue: HueName }) {
-  const { tint, ink } = useTheme().hues[hue];
+interface Props {
+  icon: IconName;
+  hue: HueName;
+  filled?: boolean;
+}
+
+export function IconCircle({ icon, hue, filled }: Props) {
+  const { tint, ink, fill, onFill } = useTheme().hues[hue];
   return (
-    <View style={[styles.circle, { backgroundColor: tint }]}>
-      <Icon name={icon} size={19} color={ink} />
+    <View style={[styles.circle, { backgroundColor: filled ? fill : tint }]}>
+      <Icon name={icon} size={19} color={filled ? onFill : ink} />
     </View>
   );
 }

@@ -9,14 +9,17 @@ interface Props {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  tinted?: boolean;
+  testID?: string;
 }
 
-export function IconButton({ icon, label, onPress, disabled }: Props) {
+export function IconButton({ icon, label, tinted, ...rest }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.target}>
-      <Icon name={icon} size={21} color={colors.accent} />
+    <Tappable aria-label={label} style={styles.target} {...rest}>
+      {tinted && <View style={[styles.disc, styles.tinted]} />}
+      <Icon name={icon} size={tinted ? 19 : 21} color={colors.accent} />
     </Tappable>
   );
 }
@@ -35,6 +38,7 @@ export function CloseButton({ onPress, label = 'Close' }: { onPress(): void; lab
 
 const useStyles = themedStyles(({ hues }) => ({
   target: { width: SIZE.touch, height: SIZE.touch, alignItems: 'center', justifyContent: 'center' },
+  tinted: { position: 'absolute', backgroundColor: hues.accent.tint },
   disc: {
     width: 36,
     height: 36,

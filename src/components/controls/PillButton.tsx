@@ -10,15 +10,19 @@ interface Props {
   label: string;
   onPress(): void;
   icon?: IconName;
+  /** For one of a set of choices. */
+  selected?: boolean;
   filled?: boolean;
+  testID?: string;
 }
 
 /** A small action in a title row, a card's header or a banner. */
-export const PillButton = memo(function PillButton({ label, onPress, icon, filled }: Props) {
+export const PillButton = memo(function PillButton(props: Props) {
+  const { label, icon, filled = props.selected, ...rest } = props;
   const { accent } = useTheme().hues;
   const color = filled ? accent.onFill : accent.ink;
   return (
-    <Tappable onPress={onPress} style={styles.target}>
+    <Tappable style={styles.target} {...rest}>
       <View style={[styles.pill, { backgroundColor: filled ? accent.fill : accent.tint }]}>
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant="label" growth="boxed" style={{ color }}>
@@ -30,7 +34,7 @@ export const PillButton = memo(function PillButton({ label, onPress, icon, fille
 });
 
 const styles = StyleSheet.create({
-  target: { minHeight: SIZE.touch, justifyContent: 'center' },
+  target: { minWidth: SIZE.touch, minHeight: SIZE.touch, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,15 +13,22 @@ interface Props {
   onPress(status: Status): void;
 }
 
-export function StatusButtons({
-  value,
-  children,
-  ...rest
-}: PropsWithChildren<Props & { value: FillMode | undefined }>) {
+interface RowProps extends PropsWithChildren<Props> {
+  value: FillMode | undefined;
+  usual?: Status;
+}
+
+export function StatusButtons({ value, usual, children, ...rest }: RowProps) {
   return (
     <View style={styles.row}>
       {STATUSES.map((status) => (
-        <StatusButton key={status} status={status} selected={status === value} {...rest} />
+        <StatusButton
+          key={status}
+          status={status}
+          selected={status === value}
+          usual={status === usual}
+          {...rest}
+        />
       ))}
       {children}
     </View>
@@ -29,16 +36,17 @@ export function StatusButtons({
 }
 
 const StatusButton = memo(function StatusButton(
-  props: Props & { status: Status; selected: boolean },
+  props: Props & { status: Status; selected: boolean; usual: boolean },
 ) {
-  const { name, status, selected, onPress } = props;
+  const { name, status, selected, usual, onPress } = props;
   const { statusButtonHeight } = useLayout();
   return (
     <Tile
       testID={`${name}-${status}`}
       icon={STATUS_INFO[status].icon}
       label={STATUS_INFO[status].label}
-      spokenLabel={spokenStatus(status)}
+      spokenLabel={spokenStatus(status) + (usual ? ', as usual' : '')}
+      suggested={usual}
       hue={status}
       height={statusButtonHeight}
       selected={selected}

@@ -15,13 +15,25 @@ interface Props {
   selected: boolean;
   /** By default only the selected tile is filled with its colour. */
   filled?: boolean;
+  /** Outlined, as the likely choice. */
+  suggested?: boolean;
   onPress(): void;
   testID?: string;
 }
 
 /** A large choice: an icon over a word. Tiles share their row equally. */
 export function Tile(props: Props) {
-  const { icon, label, spokenLabel, hue, height, selected, filled = selected, ...rest } = props;
+  const {
+    icon,
+    label,
+    spokenLabel,
+    hue,
+    height,
+    selected,
+    filled = selected,
+    suggested,
+    ...rest
+  } = props;
   const { fill, onFill, tint, ink, glow } = useTheme().hues[hue];
   return (
     <Tappable
@@ -31,6 +43,7 @@ export function Tile(props: Props) {
         styles.tile,
         { minHeight: height, backgroundColor: filled ? fill : tint },
         selected && { boxShadow: glow },
+        suggested && { boxShadow: `inset 0 0 0 2px ${fill}` },
       ]}
       {...rest}
     >

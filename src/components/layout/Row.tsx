@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../basics/Icon';
 import { IconCircle } from '../basics/IconCircle';
 import { Text } from '../basics/Text';
 import { Tappable } from '../controls/Tappable';
+import { Spread } from './Spread';
 
 interface RowProps {
   icon: IconName;
@@ -46,24 +47,27 @@ export function Row({
 /** For a wide control, which drops under the title where the two do not fit side by side. */
 export function FieldRow({ children, ...row }: PropsWithChildren<RowProps>) {
   return (
-    <View style={styles.field}>
+    <Spread style={styles.field}>
       <Row snug {...row} />
       {children}
-    </View>
+    </Spread>
   );
 }
 
-export function LinkRow({
-  onPress,
-  disabled,
-  testID,
-  ...row
-}: RowProps & { onPress(): void; disabled?: boolean; testID?: string }) {
+interface LinkProps extends RowProps {
+  onPress(): void;
+  disabled?: boolean;
+  /** For a row that unfolds what is beneath it. */
+  expanded?: boolean;
+  testID?: string;
+}
+
+export function LinkRow({ onPress, disabled, expanded, testID, ...row }: LinkProps) {
   const { colors } = useTheme();
   return (
-    <Tappable testID={testID} disabled={disabled} onPress={onPress}>
+    <Tappable testID={testID} disabled={disabled} aria-expanded={expanded} onPress={onPress}>
       <Row {...row}>
-        <Icon name="chevron-forward" size={17} color={colors.muted} />
+        <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={17} color={colors.muted} />
       </Row>
     </Tappable>
   );
@@ -132,11 +136,5 @@ const styles = StyleSheet.create({
   switch: { alignSelf: 'center', height: Platform.select({ web: 24 }) },
   // On a phone, growing words would stretch their row and always push the control down.
   snug: { flexGrow: 0 },
-  field: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-  },
+  field: { rowGap: SPACE.sm },
 });

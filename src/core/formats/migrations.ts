@@ -1,4 +1,4 @@
-import type { Fields } from '../json';
+import { isObject, type Fields } from '../json';
 
 interface Migration {
   settings?(fields: Fields): Fields;
@@ -7,7 +7,19 @@ interface Migration {
 }
 
 /** Stored records, exports and backups all pass through these. The first step makes version 2. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [
+  {
+    settings(fields) {
+      const { officeTarget: old } = fields;
+      if (!isObject(old) || old.value === undefined) return fields;
+      const kind =
+        old.unit === 'daysPerWeek'
+          ? { unit: 'days', window: 'week' }
+          : { unit: old.unit, window: 'month' };
+      return { ...fields, officeTarget: { amount: old.value, ...kind } };
+    },
+  },
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

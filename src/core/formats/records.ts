@@ -3,7 +3,7 @@ import type { DayEntry, Log, MonthKey } from '../../types/model';
 import { isRealDate, monthOf, toMoment } from '../dates';
 import { isStatus, isTimestamp, makeEntry } from '../entries';
 import { isObject, parseJson } from '../json';
-import { counted, formatMonth } from '../wording';
+import { counted, formatMonth, listed } from '../wording';
 import { migrate } from './migrations';
 
 export const SETTINGS_KEY = 'settings';
@@ -68,6 +68,5 @@ export function describeRecords(keys: readonly string[]): string {
   const names = months.slice(0, 3).map((month) => formatMonth(month));
   if (months.length > 3) names.push(counted(months.length - 3, 'more month'));
   if (keys.includes(SETTINGS_KEY)) names.unshift('your settings');
-  const last = names.pop() ?? '';
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
+  return listed(names);
 }

@@ -1,8 +1,28 @@
 // The stored settings: their defaults, and which values each field may hold.
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MOST_TARGET_DAYS,
+  ROLLING_WEEKS,
+} from '../../constants/limits';
 import { STATUSES } from '../../constants/statuses';
 import { ACCENTS, SWATCHES } from '../../theme/palette';
-import type { Settings } from '../../types/model';
+import type { OfficeTarget, Settings } from '../../types/model';
+import { isStatus } from '../entries';
 import { isObject, isSameJson, type Fields } from '../json';
+import {
+  isBoolean,
+  isDate,
+  listOf,
+  oneOf,
+  optional,
+  orNull,
+  shape,
+  textLike,
+  textUpTo,
+  wholeNumber,
+  type Check,
+} from './checks';
 import { migrate, SCHEMA_VERSION } from './migrations';
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -24,11 +44,6 @@ export const DEFAULT_SETTINGS: Settings = {
   schemaVersion: SCHEMA_VERSION,
 };
 
-const isBoolean = (value: unknown) => typeof value === 'boolean';
-
-const isWhole = (value: unknown, min: number, max: number) =>
-  typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max;
-
 function areStatusColors(value: unknown): boolean {
   if (!isObject(value) || Object.keys(value).length !== STATUSES.length) return false;
   const colors = STATUSES.map((status) => value[status])
@@ -37,25 +52,64 @@ function areStatusColors(value: unknown): boolean {
   return new Set(colors.map((color) => color.toUpperCase())).size === STATUSES.length;
 }
 
-const IS_VALID: Record<keyof Settings, (value: unknown) => boolean> = {
-  themeMode: (value) => value === 'system' || value === 'light' || value === 'dark',
-  accent: (value) => ACCENTS.some(({ light }) => light === value),
+const areWorkdays: Check = (value) =>
+  Array.isArray(value) &&
+  value.length > 0 &&
+  new Set(value).size === value.length &&
+  value.every(wholeNumber(0, 6));
+
+const hasTargetShape = shape({
+  unit: oneOf('days', 'percent'),
+  window: oneOf(...Object.keys(MOST_TARGET_DAYS)),
+  carryOver: optional(isBoolean),
+  daysOff: optional(oneOf('lower', 'office', 'ignore')),
+  otherIsOffice: optional(isBoolean),
+  start: optional(isDate),
+  firstDayOfWeek: optional(oneOf(0, 1)),
+});
+
+function isTarget(value: unknown): boolean {
+  if (!hasTargetShape(value)) return false;
+  const { amount, unit, window, weeks = 0, best = weeks } = value as OfficeTarget;
+  return (
+    wholeNumber(1, unit === 'percent' ? 100 : MOST_TARGET_DAYS[window])(amount) &&
+    (window !== 'rolling' ||
+      (wholeNumber(ROLLING_WEEKS.least, ROLLING_WEEKS.most)(weeks) && wholeNumber(1, weeks)(best)))
+  );
+}
+
+const isRegion = textLike(/^[A-Z]{2}(-.{1,24})?$/);
+
+const earlierValues = (isValue: Check) =>
+  optional(listOf(shape({ until: isDate, value: isValue })));
+
+const IS_VALID: Record<keyof Settings, Check> = {
+  themeMode: oneOf('system', 'light', 'dark'),
+  accent: oneOf(...ACCENTS.map(({ light }) => light)),
   statusColors: areStatusColors,
-  firstDayOfWeek: (value) => isWhole(value, 0, 1),
-  workdays: (value) =>
-    Array.isArray(value) &&
-    value.length > 0 &&
-    value.every((day, index) => isWhole(day, 0, 6) && value.indexOf(day) === index),
+  firstDayOfWeek: oneOf(0, 1),
+  workdays: areWorkdays,
   reminderEnabled: isBoolean,
-  reminderTime: (value) => typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value),
+  reminderTime: textLike(/^([01]\d|2[0-3]):[0-5]\d$/),
   reminderWeekdaysOnly: isBoolean,
   hapticsEnabled: isBoolean,
-  officeTarget: (target) =>
-    isObject(target) &&
-    ((target.unit === 'daysPerWeek' && isWhole(target.value, 1, 7)) ||
-      (target.unit === 'percent' && isWhole(target.value, 1, 100))),
+  officeTarget: isTarget,
+  targetOffered: isBoolean,
+  holidayRegion: isRegion,
+  holidaysOff: listOf(shape({ name: textUpTo(MAX_NOTE_LENGTH), date: optional(isDate) })),
+  ownHolidays: listOf(
+    shape({ date: isDate, name: textUpTo(MAX_NAME_LENGTH), everyYear: isBoolean }),
+  ),
+  earlier: shape({
+    workdays: earlierValues(areWorkdays),
+    officeTarget: earlierValues(orNull(isTarget)),
+    holidayRegion: earlierValues(orNull(isRegion)),
+  }),
+  usualWeek: (week) =>
+    isObject(week) &&
+    Object.entries(week).every(([day, status]) => /^[0-6]$/.test(day) && isStatus(status)),
   onboardingDone: isBoolean,
-  schemaVersion: (value) => value === SCHEMA_VERSION,
+  schemaVersion: oneOf(SCHEMA_VERSION),
 };
 
 /** The fields that hold a valid value, so that one bad field costs no other. */
@@ -82,3 +136,22 @@ export const changedFromDefault = (settings: Settings): Partial<Settings> =>
       ([field, value]) => !isSameJson(value, DEFAULT_SETTINGS[field as keyof Settings]),
     ),
   );
+
+/** A reminder needs this phone's permission, and the others belong to this install. */
+const NEVER_IMPORTED: readonly string[] = [
+  'reminderEnabled',
+  'onboardingDone',
+  'schemaVersion',
+] satisfies (keyof Settings)[];
+
+/** What a backup's settings would change. An optional one that it lacks was off, and is turned off. */
+export function portableSettings(source: unknown, version: number): Partial<Settings> | undefined {
+  if (!isObject(source)) return undefined;
+  const valid: Fields = readSettings(source, version).valid;
+  const fields = Object.keys(IS_VALID).filter((field) => !NEVER_IMPORTED.includes(field));
+  if (!fields.some((field) => field in valid)) return undefined;
+  const wasOff = (field: string) => !(field in DEFAULT_SETTINGS) && source[field] === undefined;
+  return Object.fromEntries(
+    fields.filter((field) => field in valid || wasOff(field)).map((field) => [field, valid[field]]),
+  );
+}

@@ -203,7 +203,7 @@ test.each([
   ['{"schemaVersion":{"toString":1},"entries":[]}', 'not a number'],
   ['My backup: {"app":"work-mode-tracker","entries":[]}', 'other text around it'],
   ['date,status\n46083,WFO', 'format the column as dates'],
-  ['{"schemaVersion":2,"entries":[{"date":"2026-03-02","status":"WFO"}]}', 'newer version'],
+  ['{"schemaVersion":3,"entries":[{"date":"2026-03-02","status":"WFO"}]}', 'newer version'],
 ])('%j cannot be read: %s', (text, cause) => {
   expect(read(text)).toMatchObject({ rows: [], problem: expect.stringContaining(cause) });
 });

@@ -1,23 +1,10 @@
-import type { Settings } from '../../types/model';
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
 import { isStatus, isTimestamp } from '../entries';
 import { APP_ID, noteRestOf } from '../formats/jsonFile';
 import { isNewerFormat, migrate } from '../formats/migrations';
-import { readSettings } from '../formats/settingsRecord';
+import { portableSettings } from '../formats/settingsRecord';
 import { isObject, parseJson } from '../json';
 import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
-
-/** A reminder needs this phone's permission, and onboarding belongs to this install. */
-function portableSettings(source: unknown, version: number): Partial<Settings> | undefined {
-  if (!isObject(source)) return undefined;
-  const { reminderEnabled, onboardingDone, schemaVersion, ...portable } = readSettings(
-    source,
-    version,
-  ).valid;
-  if (Object.keys(portable).length === 0) return undefined;
-  // A backup without the field was made with the target off.
-  return source.officeTarget === undefined ? { ...portable, officeTarget: undefined } : portable;
-}
 
 const timestamp = (value: unknown) => (isTimestamp(value) ? value : undefined);
 

@@ -1,19 +1,23 @@
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/basics/Text';
-import { monthsFrom } from '../../core/periods';
-import { useActions, useSetting } from '../../hooks/useAppStore';
+import { TapShield } from '../../components/gestures/TapShield';
+import { latestMissedDay } from '../../core/missedDay';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
 import type { DateKey } from '../../types/model';
 import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
 import { TabScreen } from '../shared/TabScreen';
-import { TargetCard } from '../shared/TargetCard';
-import { MissedDayCard, useMissedDay } from './MissedDayCard';
+import { TargetOffer, useAdvice } from './AdviceCard';
+import { MissedDayCard } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
+import { MonthTarget } from './MonthTarget';
 import { QuickFillButtons } from './QuickFillButtons';
 import { QuickFillCard } from './QuickFillCard';
 import { TodayCard } from './TodayCard';
 import { UndoBar } from './UndoBar';
+import { useCalendarRoom } from './useCalendarRoom';
 import { useFirstHint } from './useFirstHint';
 import { useQuickFill } from './useQuickFill';
 import { useReminderFocus } from './useReminderFocus';
@@ -22,6 +26,7 @@ import { useVisibleMonth } from './useVisibleMonth';
 
 export function CalendarScreen() {
   const scroll = useRef<ScrollView>(null);
+  const { gap } = useLayout();
   const { clearDays } = useActions();
   const { fillMode, setFillMode, startFill, stopFill } = useQuickFill();
   const { month, setMonth, showToday } = useVisibleMonth({ pinned: fillMode !== undefined });
@@ -37,9 +42,15 @@ export function CalendarScreen() {
     }, [showToday, stopFill]),
   );
 
-  const missedDay = useMissedDay(remindedDay);
-  const hasTarget = useSetting('officeTarget') !== undefined;
-  const snackbar = useSnackbarPlace(fillMode ? 0 : [missedDay, hasTarget].filter(Boolean).length);
+  const { gridHeight } = useCalendarRoom(hint !== undefined);
+  const missedDay = useAppState((state) => remindedDay ?? latestMissedDay(state));
+  const advice = useAdvice();
+  const hasTarget = useAppState(({ settings }) =>
+    Boolean(settings.officeTarget ?? settings.earlier?.officeTarget),
+  );
+  const snackbar = useSnackbarPlace(
+    fillMode ? 0 : [missedDay, hasTarget, advice].filter(Boolean).length,
+  );
 
   return (
     <View style={styles.screen}>
@@ -60,7 +71,7 @@ export function CalendarScreen() {
         <MonthCard
           month={month}
           fillMode={fillMode}
-          aboveHint={hint !== undefined}
+          gridHeight={gridHeight}
           onMonthChange={setMonth}
           onToday={showToday}
           onHeldBack={askAboutNotes}
@@ -78,8 +89,14 @@ export function CalendarScreen() {
           )}
           {!snackbar.below && <UndoBar place="heading" />}
         </View>
-        {!fillMode && missedDay && <MissedDayCard day={missedDay} />}
-        {!fillMode && <TargetCard {...monthsFrom(month)} testID="month-target" />}
+        {!fillMode && (
+          <View style={{ gap }}>
+            {missedDay && <MissedDayCard day={missedDay} />}
+            <MonthTarget month={month} oneLine={missedDay !== undefined} />
+            {advice === 'target' && <TargetOffer />}
+            <TapShield after={`${missedDay} ${advice}`} />
+          </View>
+        )}
       </TabScreen>
       {snackbar.below && <UndoBar place="below" />}
       {heldBack && (

@@ -4,8 +4,8 @@ import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { Tappable } from '../../components/controls/Tappable';
 import { STATUS_INFO } from '../../constants/statuses';
-import { dayNumberOf, weekdayOf } from '../../core/dates';
-import { entryOn } from '../../core/log';
+import { dayNumberOf } from '../../core/dates';
+import { dayOn } from '../../core/day';
 import { spokenDay } from '../../core/wording';
 import { useAppState } from '../../hooks/useAppStore';
 import { RADIUS } from '../../theme/scales';
@@ -15,13 +15,12 @@ import type { DateKey, Status } from '../../types/model';
 
 interface Grid {
   today: DateKey;
-  workdays: readonly number[];
   compact: boolean;
   onPress?(date: DateKey): void;
 }
 
 /** What all cells share. It comes by context because the calendar library passes no props on. */
-export const GridContext = createContext<Grid>({ today: '', workdays: [], compact: false });
+export const GridContext = createContext<Grid>({ today: '', compact: false });
 
 /** Pops whenever `popFor` becomes another status. */
 function PoppingView({ popFor, style, ...rest }: ViewProps & { popFor?: Status }) {
@@ -39,8 +38,9 @@ function PoppingView({ popFor, style, ...rest }: ViewProps & { popFor?: Status }
 export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
   const styles = useStyles();
   const { hues, colors } = useTheme();
-  const { today, workdays, compact, onPress } = useContext(GridContext);
-  const entry = useAppState((state) => entryOn(state.log, date));
+  const { today, compact, onPress } = useContext(GridContext);
+  const day = useAppState((state) => dayOn(state, date));
+  const { entry, holiday, usual } = day;
   const previewed = useAppState(({ fillPreview }) =>
     fillPreview?.dates.includes(date) ? fillPreview.mode : undefined,
   );
@@ -49,7 +49,10 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
   const status = previewed === 'CLEAR' ? undefined : (previewed ?? entry?.status);
   const hue = status && hues[status];
   const future = date > today;
-  const isGap = !future && workdays.includes(weekdayOf(date));
+  const isGap = !future && day.isOpen;
+  const shown = status ?? usual;
+  const icon = shown ? STATUS_INFO[shown].icon : holiday !== undefined && 'sparkles';
+  const unmarkedInk = usual ? colors.faint : colors.accent;
   const textColor =
     hue && !future ? hue.onFill : hue || isGap || date === today ? colors.text : colors.muted;
   const changed = entry !== firstEntry;
@@ -59,7 +62,7 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
   return (
     <Tappable
       testID={`day-${date}`}
-      aria-label={spokenDay(date, entry, date === today)}
+      aria-label={spokenDay(day, date === today)}
       onPress={() => onPress?.(date)}
       style={[styles.cell, compact && styles.smallCell, date === today && styles.today]}
     >
@@ -80,11 +83,11 @@ export const DayCell = memo(function DayCell({ date }: { date: DateKey }) {
         >
           {dayNumberOf(date)}
         </Text>
-        {status && hue && (
+        {icon && (
           <Icon
-            name={STATUS_INFO[status].icon}
+            name={icon}
             size={compact ? 10 : 13}
-            color={future ? hue.ink : hue.onFill}
+            color={hue ? hue[future ? 'ink' : 'onFill'] : unmarkedInk}
             style={compact ? styles.smallIcon : styles.icon}
           />
         )}

@@ -6,8 +6,7 @@ import { Pager } from '../../components/gestures/Pager';
 import { isEndOfPan } from '../../components/gestures/pan';
 import { Card } from '../../components/layout/Card';
 import { LAST_MONTH_INDEX, monthAt, monthIndex } from '../../core/dates';
-import { clamp } from '../../core/numbers';
-import { useActions, useAppState, useSetting } from '../../hooks/useAppStore';
+import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
 import { SIZE, SPACE } from '../../theme/scales';
@@ -23,43 +22,33 @@ interface Props {
   month: MonthKey;
   /** Set while Quick fill is on. */
   fillMode: FillMode | undefined;
-  /** The first-use hint takes a line between this card and Today. */
-  aboveHint: boolean;
+  gridHeight: number;
   onMonthChange(month: MonthKey): void;
   onToday(): void;
   onHeldBack(dates: HeldBack): void;
 }
 
-/** On a short screen, all that shares the safe area with the grid, down to the Today buttons. */
-const AROUND_GRID = 335;
-const HINT_HEIGHT = 26;
-
 export const MonthCard = memo(function MonthCard(props: Props) {
-  const { month, fillMode, aboveHint, onMonthChange, onToday, onHeldBack } = props;
-  const { toggleDay, fillWeekday } = useActions();
+  const { month, fillMode, gridHeight, onMonthChange, onToday, onHeldBack } = props;
+  const { fillDay, fillWeekday } = useActions();
   const navigation = useNavigation();
   const layout = useLayout();
   const today = useAppState((state) => state.today);
-  const workdays = useSetting('workdays');
   // The counts follow just after the grid has painted.
   const countedMonth = useDeferredValue(month);
-  const { compact } = layout;
+  const compact = gridHeight < 6 * 38;
   const width = layout.width - 2 * SPACE.sm;
   // The card has one height for every month and for Quick fill, so that the card below never jumps.
-  const room = layout.safeHeight - AROUND_GRID - (aboveHint ? HINT_HEIGHT : 0);
-  const height =
-    clamp(room, 6 * 30, 6 * (compact ? 36 : 44)) - (fillMode ? SIZE.touch - WEEKDAY_HEIGHT : 0);
+  const height = gridHeight - (fillMode ? SIZE.touch - WEEKDAY_HEIGHT : 0);
 
   const tapDay = useCallback(
     (date: DateKey) =>
-      fillMode
-        ? onHeldBack(toggleDay(date, fillMode, { countReplaced: true }))
-        : navigation.navigate('Day', { date }),
-    [fillMode, navigation, onHeldBack, toggleDay],
+      fillMode ? onHeldBack(fillDay(date, fillMode)) : navigation.navigate('Day', { date }),
+    [fillDay, fillMode, navigation, onHeldBack],
   );
   const grid = useMemo(
-    () => ({ today, workdays, compact, onPress: (date: DateKey) => isEndOfPan() || tapDay(date) }),
-    [compact, tapDay, today, workdays],
+    () => ({ today, compact, onPress: (date: DateKey) => isEndOfPan() || tapDay(date) }),
+    [compact, tapDay, today],
   );
 
   const fillDrag = useFillDrag({ month, mode: fillMode, width, height, onTap: tapDay, onHeldBack });

@@ -24,6 +24,9 @@ export const QuickFillButtons = memo(function QuickFillButtons({
 }: Props) {
   const { stepBack } = useActions();
   const canStepBack = useAppState((state) => state.canStepBack);
+  const justUndone = useAppState(({ message }) =>
+    message?.action === 'redo' ? message : undefined,
+  );
   const StepBack = useLayout().width < FITS_LABEL ? IconButton : PillButton;
   return (
     <View style={styles.row}>
@@ -34,6 +37,7 @@ export const QuickFillButtons = memo(function QuickFillButtons({
         <PillButton label="Quick fill" icon="brush" onPress={onStart} />
       )}
       <TapShield after={filling} />
+      {justUndone && <TapShield key={justUndone.expiresAt} />}
     </View>
   );
 });

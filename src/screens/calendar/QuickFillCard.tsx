@@ -11,9 +11,9 @@ interface Props {
 }
 
 export function QuickFillCard({ mode, onChange }: Props) {
-  const { compact, statusButtonHeight } = useLayout();
+  const { dense, statusButtonHeight } = useLayout();
   return (
-    <Card washed dense={compact}>
+    <Card washed dense={dense}>
       <Text role="heading" variant="cardTitle" growth="large">
         Quick fill
       </Text>

@@ -1,15 +1,17 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { StatusButtons } from '../../components/controls/StatusButtons';
 import { Card } from '../../components/layout/Card';
-import { entryOn } from '../../core/log';
-import { formatWeekdayAndDay } from '../../core/wording';
+import { Spread } from '../../components/layout/Spread';
+import { dayOn } from '../../core/day';
+import { dotted, formatWeekdayAndDay } from '../../core/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
-import { RADIUS, SPACE } from '../../theme/scales';
+import { RADIUS } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import type { Status } from '../../types/model';
 
@@ -21,9 +23,8 @@ interface Props {
 export const TodayCard = memo(function TodayCard({ highlighted, onHeldBack }: Props) {
   const styles = useStyles();
   const { markToday } = useActions();
-  const { compact } = useLayout();
-  const today = useAppState((state) => state.today);
-  const status = useAppState((state) => entryOn(state.log, state.today)?.status);
+  const { dense } = useLayout();
+  const { date: today, entry, holiday, usual } = useAppState((state) => dayOn(state, state.today));
   const date = formatWeekdayAndDay(today);
   useAnnouncement(highlighted ? `Mark today, ${date}` : undefined);
 
@@ -33,29 +34,23 @@ export const TodayCard = memo(function TodayCard({ highlighted, onHeldBack }: Pr
   );
 
   return (
-    <Card washed dense={compact}>
-      <View style={styles.header}>
+    <Card washed dense={dense}>
+      <Spread>
         <Text role="heading" variant="cardTitle" growth="large">
           Today
         </Text>
-        <Text variant="caption" tone="muted" growth="large">
-          {date}
-        </Text>
-      </View>
-      <StatusButtons name="today" value={status} onPress={mark} />
+        <Caption growth="large" style={styles.date}>
+          {holiday ? dotted(formatWeekdayAndDay(today, 'short'), holiday) : date}
+        </Caption>
+      </Spread>
+      <StatusButtons name="today" value={entry?.status} usual={usual} onPress={mark} />
       {highlighted && <View testID="today-focus" style={[StyleSheet.absoluteFill, styles.focus]} />}
     </Card>
   );
 });
 
 const useStyles = themedStyles(({ hues }) => ({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
+  date: { flexShrink: 1 },
   focus: {
     borderWidth: 2.5,
     borderRadius: RADIUS.card,

@@ -10,13 +10,13 @@ import { UndoSnackbar } from './UndoSnackbar';
 
 /** The snackbar above the tab bar, or over the heading of the card that it is drawn after. */
 export const UndoBar = memo(function UndoBar({ place }: { place: 'below' | 'heading' }) {
-  const { width, tabBarHeight, compact } = useLayout();
+  const { width, tabBarHeight, dense } = useLayout();
   const message = useLaggingState((state) => state.message);
   const prepared = useSettled();
   useAnnouncement(message?.text, { atOnce: true });
 
   const edge =
-    place === 'below' ? { bottom: tabBarHeight + SPACE.sm } : { top: compact ? -SPACE.sm : -2 };
+    place === 'below' ? { bottom: tabBarHeight + SPACE.sm } : { top: dense ? -SPACE.sm : -2 };
   return (
     <View role="log" style={[styles.place, edge, { width }]}>
       <View style={!message && styles.hidden}>{(prepared || message) && <UndoSnackbar />}</View>

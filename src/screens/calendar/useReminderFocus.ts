@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
-import { entryOn } from '../../core/log';
+import { dayOn } from '../../core/day';
 import { useAppState } from '../../hooks/useAppStore';
 
 const HIGHLIGHT_MS = 4000;
@@ -9,9 +9,10 @@ const HIGHLIGHT_MS = 4000;
 /** Brings the Today card forward once for each tapped reminder, as soon as nothing covers it. */
 export function useReminderFocus(scroll: RefObject<ScrollView | null>, onArrive: () => void) {
   const opened = useAppState((state) => state.openedReminder);
-  const remindedDay = useAppState(({ openedReminder: reminder, today, log }) =>
-    reminder && reminder.day < today && !entryOn(log, reminder.day) ? reminder.day : undefined,
-  );
+  const remindedDay = useAppState((state) => {
+    const day = opened && opened.day < state.today ? dayOn(state, opened.day) : undefined;
+    return day?.known && !day.entry ? day.date : undefined;
+  });
   const handled = useRef<typeof opened>(null);
   const [shown, setShown] = useState<typeof opened>(null);
 

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
@@ -7,50 +7,38 @@ import { StatusButtons } from '../../components/controls/StatusButtons';
 import { TextField } from '../../components/controls/TextField';
 import { Sheet } from '../../components/layout/Sheet';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
-import { monthOf, weekdayOf } from '../../core/dates';
-import { entryOn } from '../../core/log';
+import { dayOn } from '../../core/day';
 import { cleanNote, joinNotes } from '../../core/notes';
-import { formatDate, weekdayName } from '../../core/wording';
+import { dotted, formatDate, weekdayName } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { isMonthKnown } from '../../storage/snapshot';
 import type { Status } from '../../types/model';
 import type { StackRoutes } from '../../types/routes';
 import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
 import { DiscardGuard } from '../shared/DiscardGuard';
+import { useFinish } from '../shared/useFinish';
 
 export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Day'>) {
   const { date } = route.params;
   const { saveDay, deleteDay } = useActions();
   const { compact } = useLayout();
-  const entry = useAppState((state) => entryOn(state.log, date));
-  const known = useAppState((state) => isMonthKnown(state, monthOf(date)));
+  const { entry, known, holiday, usual, weekday } = useAppState((state) => dayOn(state, date));
   // Only the edits are held here, so an entry that is read while the sheet is open shows through.
   const [editedStatus, setStatus] = useState<Status>();
   const [typed, setTyped] = useState<{ text: string; over: string | undefined }>();
   const [deleting, setDeleting] = useState(false);
-  const [finished, setFinished] = useState(false);
+  const { finished, finish } = useFinish();
   const status = editedStatus ?? entry?.status;
   const note =
     typed && typed.over === entry?.note ? typed.text : joinNotes(entry?.note, typed?.text);
   const edited = status !== entry?.status || cleanNote(note) !== entry?.note;
 
-  // Leaves a render after finishing, when the guard has let go.
-  useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
-
-  function finish(change: () => void) {
-    if (!finished) change();
-    setFinished(true);
-  }
-
   const remove = () => finish(() => deleteDay(date));
 
   return (
     <Sheet
-      title={weekdayName(weekdayOf(date))}
-      subtitle={formatDate(date)}
+      title={weekdayName(weekday)}
+      subtitle={dotted(formatDate(date), holiday)}
       onClose={navigation.goBack}
       footer={
         <>
@@ -84,7 +72,12 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
           This day has not been read, so it may already be marked. Any note that it has is kept.
         </Text>
       )}
-      <StatusButtons name="sheet" value={status} onPress={setStatus} />
+      <StatusButtons
+        name="sheet"
+        value={status}
+        usual={status ? undefined : usual}
+        onPress={setStatus}
+      />
       <TextField
         testID="note-input"
         label="Note"

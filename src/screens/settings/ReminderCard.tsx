@@ -4,7 +4,7 @@ import { LinkRow, SwitchRow } from '../../components/layout/Row';
 import { planReminders } from '../../core/reminderPlan';
 import { formatRelativeDay, formatTime } from '../../core/wording';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
-import { useTabLog } from '../../hooks/useTabLog';
+import { useTabDaySource } from '../../hooks/useDaySource';
 import { useTask } from '../../hooks/useTask';
 import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 
@@ -12,10 +12,10 @@ export function ReminderCard() {
   const { updateSettings, enableReminder, sendTestReminder } = useActions();
   const { device } = useServices();
   const { run, failure } = useTask();
-  const settings = useAppState((state) => state.settings);
-  const today = useAppState((state) => state.today);
+  const source = useTabDaySource();
+  const { settings, today } = source;
   const minute = useAppState((state) => state.minute);
-  const [next] = planReminders(useTabLog(), settings, new Date(minute));
+  const [next] = planReminders(source, new Date(minute));
   const time = formatTime(settings.reminderTime, device.uses24Hours());
 
   return (
@@ -38,7 +38,7 @@ export function ReminderCard() {
         icon="briefcase"
         hue="sky"
         title="Weekdays only"
-        caption="Skip days outside your work week"
+        caption="Skip holidays and days off"
         value={settings.reminderWeekdaysOnly}
         onChange={(reminderWeekdaysOnly) => updateSettings({ reminderWeekdaysOnly })}
       />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/layout/Card';
 import { LinkRow } from '../../components/layout/Row';
+import { useAppState } from '../../hooks/useAppStore';
+import { areSettingsUnreadable } from '../../storage/snapshot';
 import { TabScreen } from '../shared/TabScreen';
 import { AppearanceCard } from './AppearanceCard';
 import { DataCard } from './DataCard';
@@ -9,10 +11,11 @@ import { WorkWeekCard } from './WorkWeekCard';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
+  const unreadable = useAppState(areSettingsUnreadable);
   return (
     <TabScreen title="Settings" icon="settings">
       <AppearanceCard />
-      <WorkWeekCard />
+      {!unreadable && <WorkWeekCard />}
       <ReminderCard />
       <DataCard />
       <Card>

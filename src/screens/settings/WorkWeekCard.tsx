@@ -5,13 +5,19 @@ import { Segmented } from '../../components/controls/Segmented';
 import { Tappable } from '../../components/controls/Tappable';
 import { Card } from '../../components/layout/Card';
 import { FieldRow, LinkRow } from '../../components/layout/Row';
+import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import { weekOrder } from '../../core/dates';
-import { describeTarget } from '../../core/officeTarget';
+import { changeFirstDay } from '../../core/ruleChanges';
 import { toggleWorkday } from '../../core/settings';
-import { weekdayName } from '../../core/wording';
-import { useActions, useSetting } from '../../hooks/useAppStore';
+import { describeTarget } from '../../core/target/editing';
+import { dotted, weekdayName } from '../../core/wording';
+import { useActions } from '../../hooks/useAppStore';
+import { useTabDaySource } from '../../hooks/useDaySource';
 import { RADIUS, SIZE, SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
+import { EarlierValues } from '../shared/EarlierValues';
+import { HolidaysRow } from '../shared/HolidaysRow';
+import { useDatedRule } from '../shared/useDatedRule';
 
 const FIRST_DAYS = ([1, 0] as const).map((value) => ({
   value,
@@ -23,9 +29,18 @@ export function WorkWeekCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { updateSettings } = useActions();
-  const workdays = useSetting('workdays');
-  const firstDay = useSetting('firstDayOfWeek');
-  const target = useSetting('officeTarget');
+  const source = useTabDaySource();
+  const { settings } = source;
+  const { workdays, firstDayOfWeek: firstDay, officeTarget: target, usualWeek } = settings;
+  const { change, appliesFrom } = useDatedRule('workdays', source);
+  const nameWeekdays = (weekdays: readonly number[]) =>
+    weekOrder(firstDay)
+      .flatMap((day) => (weekdays.includes(day) ? weekdayName(day, 'short') : []))
+      .join(', ');
+  const usual = STATUSES.map((status) => {
+    const names = nameWeekdays(workdays.filter((weekday) => usualWeek?.[weekday] === status));
+    return names && `${STATUS_INFO[status].label} ${names}`;
+  });
 
   return (
     <Card title="Work week">
@@ -39,7 +54,7 @@ export function WorkWeekCard() {
               aria-checked={works}
               aria-label={weekdayName(weekday)}
               hitSlop={SPACE.xs}
-              onPress={() => updateSettings({ workdays: toggleWorkday(workdays, weekday) })}
+              onPress={() => change(toggleWorkday(workdays, weekday))}
               style={styles.target}
             >
               <View style={[styles.day, works && styles.workday]}>
@@ -61,15 +76,25 @@ export function WorkWeekCard() {
           A week needs at least one workday.
         </Text>
       )}
+      {appliesFrom}
+      <EarlierValues rule="workdays" describe={nameWeekdays} />
       <FieldRow icon="today" hue="sky" title="First day of week">
         <Segmented
           label="First day of week"
           options={FIRST_DAYS}
           value={firstDay}
-          onChange={(firstDayOfWeek) => updateSettings({ firstDayOfWeek })}
+          onChange={(day) => updateSettings(changeFirstDay(settings, day))}
           style={styles.firstDay}
         />
       </FieldRow>
+      <LinkRow
+        icon="repeat"
+        hue="WFH"
+        title="Usual week"
+        caption={dotted(...usual) || 'Off'}
+        onPress={() => navigation.navigate('UsualWeek')}
+      />
+      <HolidaysRow />
       <LinkRow
         icon="flag"
         hue="WFO"

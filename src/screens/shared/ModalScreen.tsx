@@ -8,6 +8,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme/scales';
 
 interface Props extends PageProps {
+  /** Stays in view under the title. */
+  header?: ReactNode;
   /** Stays in view under the cards, and above the keyboard. */
   footer?: ReactNode;
   /** A list that does its own scrolling, in place of the cards. */
@@ -15,7 +17,7 @@ interface Props extends PageProps {
 }
 
 /** A screen that covers the tabs, with Close in its title row. */
-export function ModalScreen({ title, actions, footer, list, children }: Props) {
+export function ModalScreen({ title, actions, header, footer, list, children }: Props) {
   const navigation = useNavigation();
   const { insets, width } = useLayout();
   return (
@@ -28,6 +30,7 @@ export function ModalScreen({ title, actions, footer, list, children }: Props) {
         </>
       }
     >
+      {header && <View style={[styles.header, { width }]}>{header}</View>}
       {list ?? <Cards clearance={footer ? 0 : insets.bottom}>{children}</Cards>}
       {footer && (
         <View style={[styles.footer, { width, paddingBottom: insets.bottom + SPACE.md }]}>
@@ -40,5 +43,6 @@ export function ModalScreen({ title, actions, footer, list, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  header: { alignSelf: 'center', paddingBottom: SPACE.sm, gap: SPACE.xs },
   footer: { alignSelf: 'center', paddingTop: SPACE.sm, gap: SPACE.sm },
 });

@@ -1,34 +1,15 @@
-import { View } from 'react-native';
-import { FieldRow } from '../../components/layout/Row';
-import { useActions, useServices, useSetting } from '../../hooks/useAppStore';
-import { RADIUS, SIZE, SPACE } from '../../theme/scales';
-import { themedStyles } from '../../theme/useTheme';
+import { useActions, useSetting } from '../../hooks/useAppStore';
+import { MomentRow } from './MomentRow';
 
 export function ReminderTimeRow() {
-  const styles = useStyles();
-  const { DateTimeInput } = useServices();
   const { updateSettings } = useActions();
-  const time = useSetting('reminderTime');
   return (
-    <FieldRow icon="time" hue="accent" title="Time">
-      <View style={styles.well}>
-        <DateTimeInput
-          mode="time"
-          label="Reminder time"
-          value={time}
-          onChange={(reminderTime) => updateSettings({ reminderTime })}
-        />
-      </View>
-    </FieldRow>
+    <MomentRow
+      mode="time"
+      title="Time"
+      label="Reminder time"
+      value={useSetting('reminderTime')}
+      onChange={(reminderTime) => updateSettings({ reminderTime })}
+    />
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  well: {
-    minHeight: SIZE.touch,
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.well,
-  },
-}));

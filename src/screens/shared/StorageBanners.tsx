@@ -13,7 +13,6 @@ export function StorageBanners() {
   const saveFailed = useAppState((state) => state.saveFailed);
   const newerFormat = useAppState((state) => state.newerFormat);
   const importCutShort = useAppState((state) => state.importCutShort);
-  const isOpen = useAppState((state) => state.history !== 'failed');
   const damaged = useAppState((state) => describeRecords(state.damaged));
   const unreadable = useAppState(describeUnreadable);
   const [tries, setTries] = useState(0);
@@ -49,7 +48,7 @@ export function StorageBanners() {
               ? `${tried} Close Dayperch fully and open it again.`
               : 'What is stored there is untouched. Your changes are added once it can be read.'
           }
-          actions={tried && isOpen ? [retry, giveUp] : [retry]}
+          actions={tried ? [retry, giveUp] : [retry]}
         />
       )}
       <SafetyOffer />
@@ -66,8 +65,8 @@ export function StorageBanners() {
       )}
       {givingUp && (
         <ConfirmDialog
-          title={`Go on without ${unreadable}?`}
-          message="Try a restart first. What is stored there is given up, and whatever the safety copy holds of it is offered back."
+          title="Give up what can't be read?"
+          message="Try a restart first. Only the part that fails is given up, and whatever the safety copy holds of it is offered back."
           confirmLabel="Give it up"
           onCancel={() => setGivingUp(false)}
           onConfirm={() => {

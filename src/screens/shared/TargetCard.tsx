@@ -1,66 +1,98 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
+import { Icon } from '../../components/basics/Icon';
+import { IconCircle } from '../../components/basics/IconCircle';
 import { Text } from '../../components/basics/Text';
-import { Meter } from '../../components/charts/Meter';
+import { SegmentBar } from '../../components/charts/SegmentBar';
 import { Tappable } from '../../components/controls/Tappable';
 import { Card } from '../../components/layout/Card';
-import { describeProgress, targetProgress } from '../../core/officeTarget';
-import { useAppState, useLaggingState, useSetting } from '../../hooks/useAppStore';
+import { Spread } from '../../components/layout/Spread';
+import type { TargetCardText } from '../../core/target/card';
 import { withAlpha } from '../../theme/color';
-import { SPACE } from '../../theme/scales';
+import { SIZE, SPACE } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
-import type { DateRange } from '../../types/model';
 
-/** Progress towards the office target in a period. Nothing, while no target is set. */
-export const TargetCard = memo(function TargetCard({
-  testID,
-  ...range
-}: DateRange & { testID: string }) {
-  const navigation = useNavigation();
-  const { WFO } = useTheme().hues;
-  const target = useSetting('officeTarget');
-  const workdays = useSetting('workdays');
-  const today = useAppState((state) => state.today);
-  const log = useLaggingState((state) => state.log);
-  if (!target) return null;
+interface Props {
+  card: TargetCardText;
+  testID: string;
+  oneLine?: boolean;
+  onPress?(): void;
+}
 
-  const progress = targetProgress(log, range, today, workdays, target);
-  const { needed, done, planned } = progress;
-  return (
-    <Tappable
-      testID={testID}
-      accessibilityHint="Changes the office target"
-      onPress={() => navigation.navigate('Target')}
-    >
-      <Card style={styles.card}>
+const MOODS = {
+  good: { icon: 'checkmark', hue: 'green' },
+  open: { icon: 'flag', hue: 'WFO' },
+  late: { icon: 'alert', hue: 'amber' },
+  neutral: { icon: 'time', hue: 'neutral' },
+} as const;
+
+/** Where the user stands against the office target. */
+export function TargetCard({ card, testID, oneLine, onPress }: Props) {
+  const { hues, colors } = useTheme();
+  const { icon, hue } = MOODS[card.mood];
+  const fills = {
+    done: hues.WFO.fill,
+    planned: withAlpha(hues.WFO.fill, 0.4),
+    met: hues.green.fill,
+    short: hues.amber.fill,
+    empty: colors.well,
+  };
+  const chevron = onPress && <Icon name="chevron-forward" size={17} color={colors.muted} />;
+
+  const content = oneLine ? (
+    <Card style={[styles.row, styles.line]}>
+      <Icon name={icon} size={18} color={hues[hue].ink} />
+      <Text testID="target-headline" variant="strong" growth="large" style={styles.words}>
+        {card.headline}
+      </Text>
+      {chevron}
+    </Card>
+  ) : (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconCircle icon={icon} hue={hue} />
         <View style={styles.words}>
-          <Text variant="strong" style={styles.shrink}>
-            {describeProgress(progress)}
+          <Text testID="target-headline" variant="cardTitle" growth="large">
+            {card.headline}
           </Text>
-          <Text variant="caption" tone="muted" style={styles.shrink}>
-            {`${done} of ${needed}${planned > 0 ? ` · ${planned} planned` : ''}`}
-          </Text>
+          <Caption growth="large">{card.caption}</Caption>
         </View>
-        <Meter
-          parts={[
-            { share: needed > 0 ? done / needed : 1, color: WFO.fill },
-            { share: needed > 0 ? planned / needed : 0, color: withAlpha(WFO.fill, 0.4) },
-          ]}
-        />
-      </Card>
-    </Tappable>
+        {chevron}
+      </View>
+      {card.bar.length > 0 && <SegmentBar colors={card.bar.map((part) => fills[part])} />}
+      {Boolean(card.detail ?? card.tally) && (
+        <Spread>
+          {[card.detail, card.tally].map((text, index) => (
+            <Caption key={index} growth="large" style={styles.detail}>
+              {text}
+            </Caption>
+          ))}
+        </Spread>
+      )}
+      {card.notes?.map((note, index) => (
+        <Caption key={index} growth="large" style={styles.note}>
+          {note}
+        </Caption>
+      ))}
+    </Card>
   );
-});
+
+  return onPress ? (
+    <Tappable testID={testID} accessibilityHint="Changes the office target" onPress={onPress}>
+      {content}
+    </Tappable>
+  ) : (
+    <View testID={testID} accessible>
+      {content}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.md, gap: SPACE.sm },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  shrink: { flexShrink: 1 },
+  card: { paddingVertical: 10, gap: SPACE.sm },
+  line: { minHeight: SIZE.touch, paddingVertical: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  words: { flex: 1 },
+  detail: { flexShrink: 1 },
+  note: { marginTop: -SPACE.xs },
 });

@@ -1,25 +1,27 @@
 import { View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { StatusKey } from '../../components/charts/StatusKey';
 import { Card } from '../../components/layout/Card';
 import { STATUSES } from '../../constants/statuses';
+import { breakDown } from '../../core/breakdown';
 import { dayNumberOf, monthOf } from '../../core/dates';
-import { breakDown } from '../../core/summary';
-import { formatRange, monthName, spokenCounts } from '../../core/wording';
-import { useSetting } from '../../hooks/useAppStore';
+import type { DaySource } from '../../core/day';
+import { counted, formatRange, monthName, spokenCounts } from '../../core/wording';
 import { useLayout } from '../../hooks/useLayout';
 import { FONT, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
-import type { DateRange, Log } from '../../types/model';
+import type { DateRange } from '../../types/model';
 
 const PLOT_HEIGHT = 110;
 const MONTH_LABEL_WIDTH = 30;
 
-export function BreakdownCard({ log, range }: { log: Log; range: DateRange }) {
+export function BreakdownCard({ source, range }: { source: DaySource; range: DateRange }) {
   const styles = useStyles();
   const { hues } = useTheme();
-  const { byMonth, bars } = breakDown(log, range, useSetting('firstDayOfWeek'));
-  const dayHeight = PLOT_HEIGHT / Math.max(...bars.map(({ total }) => total));
+  const { byMonth, bars } = breakDown(source, range);
+  const dayHeight =
+    PLOT_HEIGHT / Math.max(...bars.map(({ total, need = 0 }) => Math.max(total, need)));
   const roomy = (useLayout().width - 2 * SPACE.lg) / bars.length >= MONTH_LABEL_WIDTH;
 
   function monthLabel(start: string, index: number) {
@@ -33,25 +35,40 @@ export function BreakdownCard({ log, range }: { log: Log; range: DateRange }) {
 
   return (
     <Card title={byMonth ? 'Month by month' : 'Week by week'}>
+      <Caption style={styles.subtitle}>
+        {bars.some(({ need }) => need)
+          ? 'Office days, with a line at each week’s need'
+          : 'Office days'}
+      </Caption>
       <View style={styles.chart}>
-        {bars.map(({ range: part, counts, total }, index) => (
+        {bars.map(({ range: part, counts, office, officeDays, need, total }, index) => (
           <View
             key={index}
             accessible
             role="img"
-            aria-label={`${formatRange(part)}: ${spokenCounts(counts)}`}
+            aria-label={`${formatRange(part)}: ${spokenCounts(counts)}${need ? `; needs ${counted(need, 'office day')}` : ''}`}
             style={styles.column}
           >
-            <Text variant="tab" tone="muted" growth="boxed">
-              {total}
+            <Text variant="label" growth="boxed">
+              {officeDays}
             </Text>
-            <View style={styles.bar}>
-              {STATUSES.filter((status) => counts[status] > 0).map((status) => (
-                <View
-                  key={status}
-                  style={{ height: counts[status] * dayHeight, backgroundColor: hues[status].fill }}
-                />
-              ))}
+            <View style={[styles.plot, { height: Math.max(total, need ?? 0) * dayHeight }]}>
+              <View style={styles.bar}>
+                {[...new Set([...office, ...STATUSES])]
+                  .filter((status) => counts[status] > 0)
+                  .map((status) => (
+                    <View
+                      key={status}
+                      style={[
+                        { height: counts[status] * dayHeight, backgroundColor: hues[status].fill },
+                        !office.includes(status) && styles.faded,
+                      ]}
+                    />
+                  ))}
+              </View>
+              {need ? (
+                <View testID="need-line" style={[styles.need, { bottom: need * dayHeight - 1 }]} />
+              ) : null}
             </View>
             <Text variant="tab" tone="muted" growth="boxed" centered style={styles.label}>
               {(byMonth ? '' : `${dayNumberOf(part.start)}\n`) + monthLabel(part.start, index)}
@@ -71,6 +88,16 @@ export function BreakdownCard({ log, range }: { log: Log; range: DateRange }) {
 const useStyles = themedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center', gap: SPACE.xs },
+  subtitle: { marginTop: -SPACE.md },
+  plot: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end', minHeight: 3 },
+  faded: { opacity: 0.4 },
+  need: {
+    position: 'absolute',
+    width: '90%',
+    maxWidth: 56,
+    height: 2,
+    backgroundColor: colors.text,
+  },
   bar: {
     width: '68%',
     maxWidth: 44,

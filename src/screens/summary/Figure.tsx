@@ -14,13 +14,11 @@ interface Props {
   hue: HueName;
   label: string;
   spokenLabel?: string;
-  value: number;
-  unit: string;
+  /** Undefined while it depends on a day that is unknown. */
+  value: number | undefined;
+  unit: string | undefined;
   caption?: string;
 }
-
-/** Below this card width, "weekdays" would touch the figure's edge. */
-const NARROW = 320;
 
 export const Figure = memo(function Figure({
   testID,
@@ -32,14 +30,14 @@ export const Figure = memo(function Figure({
   unit,
   caption,
 }: Props) {
-  const narrow = useLayout().width < NARROW;
+  const { narrow } = useLayout();
   return (
     <Card
       dense
       testID={testID}
       accessible
       role="group"
-      aria-label={`${spokenLabel}: ${value} ${unit}${caption ? `. ${caption}` : ''}`}
+      aria-label={`${spokenLabel}: ${value === undefined ? 'unknown' : `${value} ${unit}`}${caption ? `. ${caption}` : ''}`}
       style={[styles.card, narrow && styles.narrowCard]}
     >
       <View style={[styles.row, narrow && styles.narrowRow]}>
@@ -49,7 +47,7 @@ export const Figure = memo(function Figure({
             {label}
           </Text>
           <Text variant="caption" tone="muted" growth="large">
-            <Text variant="heading">{value}</Text> {unit}
+            <Text variant="heading">{value ?? '—'}</Text> {unit}
           </Text>
         </View>
       </View>

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/basics/Text';
+import { Caption } from '../../components/basics/Caption';
 import { Card } from '../../components/layout/Card';
-import { LinkRow } from '../../components/layout/Row';
+import { LinkRow, Row } from '../../components/layout/Row';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
+import { describeUnknown } from '../../core/day';
+import { describeTableYears, lacksHolidays } from '../../core/holidays/holidays';
 import { percent } from '../../core/numbers';
-import { streak, summarize } from '../../core/summary';
+import { streak, summarize, unknownMonthIn } from '../../core/summary';
+import { targetCardFor } from '../../core/target/card';
 import { formatPercent, plural } from '../../core/wording';
-import { useAppState, useSetting } from '../../hooks/useAppStore';
-import { useTabLog } from '../../hooks/useTabLog';
+import { useAppState } from '../../hooks/useAppStore';
+import { useTabDaySource } from '../../hooks/useDaySource';
+import { areSettingsUnreadable } from '../../storage/snapshot';
 import { SPACE } from '../../theme/scales';
 import type { DateRange } from '../../types/model';
 import { TargetCard } from '../shared/TargetCard';
@@ -20,35 +24,38 @@ import { ShareCard } from './ShareCard';
 
 export const Figures = memo(function Figures({ range }: { range: DateRange }) {
   const navigation = useNavigation();
-  const log = useTabLog();
-  const today = useAppState((state) => state.today);
-  const loading = useAppState((state) => state.history === 'loading');
-  const workdays = useSetting('workdays');
-  const hasTarget = useSetting('officeTarget') !== undefined;
-  const run = useMemo(() => streak(log, today, workdays), [log, today, workdays]);
+  const source = useTabDaySource();
+  const canSetRules = !useAppState(areSettingsUnreadable);
+  const run = useMemo(() => streak(source), [source]);
+  const summary = summarize(source, range);
+  const unknown = unknownMonthIn(source, range);
+  const card = targetCardFor(source, range);
+  const editTarget = () => navigation.navigate('Target');
+  const target = card && <TargetCard card={card} testID="office-target" onPress={editTarget} />;
 
-  if (loading) {
-    return (
-      <Text tone="muted" centered>
-        Reading your days…
-      </Text>
-    );
-  }
-
-  const summary = summarize(log, range, today, workdays);
-  const { counts, total, unmarked } = summary;
-  if (total === 0) {
+  if (summary?.total === 0) {
     return (
       <>
+        {range.end >= source.today && target}
         <EmptyPeriod />
-        {range.end >= today && <TargetCard {...range} testID="office-target" />}
       </>
     );
   }
 
   return (
     <>
-      <ShareCard summary={summary} />
+      {target}
+      {summary && <ShareCard summary={summary} />}
+      {unknown && (
+        <Card>
+          <Row
+            icon="time"
+            hue="neutral"
+            title={describeUnknown(source, unknown)}
+            caption="The figures show once every day of the period is read."
+          />
+        </Card>
+      )}
       <View style={styles.grid}>
         {STATUSES.map((status) => (
           <Figure
@@ -58,8 +65,8 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
             hue={status}
             label={STATUS_INFO[status].label}
             spokenLabel={STATUS_INFO[status].words}
-            value={counts[status]}
-            unit={`(${formatPercent(percent(counts[status], total))})`}
+            value={summary?.counts[status]}
+            unit={summary && `(${formatPercent(percent(summary.counts[status], summary.total))})`}
           />
         ))}
         <Figure
@@ -68,21 +75,26 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
           hue="coral"
           label="Streak"
           value={run.length}
-          unit={plural(run.length, 'day')}
-          caption={run.ifMarked ? `Mark today to make it ${run.ifMarked}` : undefined}
+          unit={run.length === undefined ? undefined : plural(run.length, 'day')}
+          caption={
+            run.unknown
+              ? describeUnknown(source, run.unknown)
+              : run.ifMarked
+                ? `Mark today to make it ${run.ifMarked}`
+                : undefined
+          }
         />
         <Figure
           testID="unmarked"
           icon="help"
           hue="neutral"
           label="Unmarked"
-          value={unmarked}
-          unit={plural(unmarked, 'weekday')}
+          value={summary?.unmarked}
+          unit={summary && plural(summary.unmarked, 'weekday')}
         />
       </View>
-      {hasTarget ? (
-        <TargetCard {...range} testID="office-target" />
-      ) : (
+      {lacksHolidays(source.settings, range) && <Caption centered>{describeTableYears()}</Caption>}
+      {canSetRules && !card && !source.settings.officeTarget && (
         <Card dense>
           <LinkRow
             testID="office-target"
@@ -90,11 +102,11 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
             hue="WFO"
             title="Set an office target"
             caption="See how many office days you still need"
-            onPress={() => navigation.navigate('Target')}
+            onPress={editTarget}
           />
         </Card>
       )}
-      <BreakdownCard log={log} range={range} />
+      {summary && <BreakdownCard source={source} range={range} />}
     </>
   );
 });
