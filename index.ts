@@ -8,6 +8,7 @@ import { DateTimeInput } from './src/services/DateTimeInput';
 import { device } from './src/services/device';
 import { files } from './src/services/files';
 import { createNotifier } from './src/services/notifier';
+import { printer } from './src/services/printer';
 import { createAppStore } from './src/store/appStore';
 
 void preventAutoHideAsync();
@@ -16,6 +17,7 @@ const store = createAppStore({
   storage: AsyncStorage,
   notifier: createNotifier(),
   files,
+  printer,
   device,
   DateTimeInput,
 });

@@ -8,12 +8,13 @@ import { DateTimeInput } from './standIns/DateTimeInput';
 import { device } from './standIns/device';
 import { files } from './standIns/files';
 import { notifier } from './standIns/notifier';
+import { printer } from './standIns/printer';
 import { storage } from './standIns/storage';
 
 // On by default on phones. It takes closed tabs out of the page.
 enableScreens();
 
-const store = createAppStore({ storage, notifier, files, device, DateTimeInput });
+const store = createAppStore({ storage, notifier, files, printer, device, DateTimeInput });
 
 registerRootComponent(() => (
   <SafeAreaProvider>

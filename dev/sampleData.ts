@@ -36,6 +36,10 @@ export const SAMPLE_SETTINGS: Partial<Settings> = {
   officeTarget: { amount: 3, unit: 'days', window: 'week' },
   holidayRegion: 'GB-ENG',
   usualWeek: { 1: 'WFH', 2: 'WFO', 3: 'WFO', 4: 'WFO', 5: 'WFH' },
+  allowances: [
+    { name: 'Leave', statuses: ['LEAVE'], days: 25, renews: '01-01' },
+    { name: 'Home days', statuses: ['WFH'], days: 120, renews: '04-06' },
+  ],
 };
 
 /** Storage as it would stand for someone past onboarding with these entries. */

@@ -118,6 +118,35 @@ export const TOURS = {
     await stop('usual-week');
   },
 
+  async 'looking back'(app, page, stop) {
+    await app.open({
+      entries: HISTORY.filter(({ date }) => !/2027-03-(08|09|18)/.test(date)),
+      settings: SAMPLE_SETTINGS,
+    });
+    await app.tap('open-days');
+    await page.getByTestId('days-search').fill('client');
+    await stop('days');
+    await page.getByTestId('days-search').fill('zebra');
+    await stop('days-empty');
+    await app.press('Close');
+    await app.tap('tab-summary');
+    await app.tap('unmarked');
+    await app.tap('mark-2027-03-09-WFO');
+    await stop('days-unmarked');
+    await app.press('Close');
+    await page.getByTestId('allowance-1').hover();
+    await stop('summary-allowances');
+    await app.tap('allowance-0');
+    await stop('allowance');
+    await app.press('Close');
+    await app.tap('open-report');
+    await stop('report');
+    await app.press('Close');
+    await app.tap('tab-settings');
+    await app.press(/^Allowances/);
+    await stop('allowances');
+  },
+
   async 'settings and files'(app, page, stop) {
     await app.open({ entries: HISTORY, settings: { ...SAMPLE_SETTINGS, reminderEnabled: true } });
     await app.tap('tab-settings');
@@ -136,7 +165,7 @@ export const TOURS = {
     await app.press('CSV');
     await app.press('Range');
     await app.press('Export');
-    await app.text('dayperch-2027-03-18.csv').waitFor();
+    await app.text('dayperch-2027-03.csv').waitFor();
     await stop('export');
     await app.press('Close');
     await app.paste(MESSY_CSV);

@@ -117,6 +117,13 @@ export function createPhone(records = {}) {
           share: call('share', (name) => void phone.shared.push(name)),
           pick: call('pick', () => phone.picked),
         },
+        printer: {
+          sharePdf: call(
+            'sharePdf',
+            (name, html, paper) => void (phone.report = { name, html, paper }),
+          ),
+          forget: async () => void (phone.report = undefined),
+        },
         notifier: {
           requestPermission: call('requestPermission', () => phone.permission),
           hasPermission: call('hasPermission', () => phone.permission),

@@ -8,6 +8,7 @@ import {
 import { App } from '../../src/App';
 import type { AppStore } from '../../src/store/appStore';
 import { Panel } from './Panel';
+import { Printout } from './Printout';
 import { styles } from './styles';
 import { SystemLayer } from './SystemLayer';
 
@@ -35,6 +36,7 @@ export function Preview({ store }: { store: AppStore }) {
         <SystemLayer />
       </main>
       {framed && <Panel store={store} />}
+      <Printout />
     </div>
   );
 }

@@ -31,6 +31,8 @@ export const styles = {
     gap: 0,
     boxShadow: hues.neutral.glow,
   },
+  printout: { position: 'fixed', inset: 0, borderRadius: 0, gridTemplateRows: 'auto 1fr auto' },
+  paper: { width: '100%', height: '100%', border: 0 },
   buttons: { display: 'flex', gap: SPACE.sm },
   button: {
     ...button,

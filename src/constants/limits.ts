@@ -14,7 +14,8 @@ export const ROLLING_WEEKS = { least: 2, most: 26 };
 /** The most office days that a target can ask of each window. */
 export const MOST_TARGET_DAYS = { week: 7, rolling: 7, month: 31, quarter: 92 };
 export const MAX_NAME_LENGTH = 60;
-/** Of any list in the settings. */
+export const MAX_ALLOWANCES = 8;
+/** Of any other list in the settings. */
 export const MAX_LIST_LENGTH = 2000;
 
 export const MEGABYTE = 1024 * 1024;

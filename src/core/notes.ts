@@ -31,3 +31,6 @@ export function shortenNote(note: string, limit = MAX_NOTE_LENGTH): string {
   }
   return whole;
 }
+
+export const withEllipsis = (text: string, limit: number) =>
+  text.length > limit ? `${shortenNote(text, limit)}…` : text;

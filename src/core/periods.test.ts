@@ -41,3 +41,10 @@ test('twelve-hour times', () => {
     '6:30 PM',
   ]);
 });
+
+test.each([
+  ['2026-04-06', '2027-04-05', '6 Apr 2027 – 5 Apr 2028'],
+  ['2026-07-01', '2027-06-30', '1 Jul 2027 – 30 Jun 2028'],
+])('the whole months from %s to %s step by months', (start, end, next) => {
+  expect(formatRange(stepPeriod({ unit: 'custom', range: { start, end } }, 1).range)).toBe(next);
+});

@@ -3,6 +3,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { FIRST_DATE, LAST_DATE, MAX_RANGE_DAYS } from '../constants/limits';
 import type { DateKey, DateRange, MonthKey } from '../types/model';
 import {
+  dayNumberOf,
   lengthOf,
   monthAt,
   monthIndex,
@@ -52,12 +53,17 @@ export const supportedPart = ({ start, end }: DateRange): DateRange => ({
   end: end > LAST_DATE ? LAST_DATE : end,
 });
 
-/** A custom range steps by its own length, and stops at the ends of the supported years. */
+/** A custom range steps by its own length, in months if it is whole months, up to the last supported year. */
 export function stepPeriod(period: Period, step: 1 | -1): Period {
   if (period.unit !== 'custom') return { unit: period.unit, offset: period.offset + step };
-  const days = lengthOf(period.range) * step;
-  const start = shiftDate(period.range.start, days);
-  const end = shiftDate(period.range.end, days);
+  const { range } = period;
+  const dayAfter = shiftDate(range.end, 1);
+  const months = (monthIndex(dayAfter) - monthIndex(range.start)) * step;
+  const stepped = (date: DateKey) =>
+    dayNumberOf(dayAfter) === dayNumberOf(range.start)
+      ? toDateKey(addMonths(toMoment(date), months))
+      : shiftDate(date, lengthOf(range) * step);
+  const [start, end] = [stepped(range.start), shiftDate(stepped(dayAfter), -1)];
   return { unit: 'custom', range: supportedPart({ start, end }) };
 }
 

@@ -3,13 +3,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo, type PropsWithChildren } from 'react';
 import { useAppState, useServices } from '../hooks/useAppStore';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { AllowanceSheet } from '../screens/allowances/AllowanceSheet';
+import { AllowancesScreen } from '../screens/allowances/AllowancesScreen';
 import { DaySheet } from '../screens/day/DaySheet';
+import { DaysScreen } from '../screens/days/DaysScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { HolidaysScreen } from '../screens/holidays/HolidaysScreen';
 import { OwnHolidaySheet } from '../screens/holidays/OwnHolidaySheet';
 import { ImportDetailsScreen } from '../screens/import/ImportDetailsScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ReportSheet } from '../screens/report/ReportSheet';
 import { TargetScreen } from '../screens/target/TargetScreen';
 import { UsualWeekSheet } from '../screens/usualWeek/UsualWeekSheet';
 import { YearScreen } from '../screens/year/YearScreen';
@@ -80,12 +84,16 @@ export function RootNavigator() {
         >
           <Stack.Screen name="Day" getComponent={() => DaySheet} />
           <Stack.Screen name="OwnHoliday" getComponent={() => OwnHolidaySheet} />
+          <Stack.Screen name="Allowance" getComponent={() => AllowanceSheet} />
+          <Stack.Screen name="Report" getComponent={() => ReportSheet} />
           <Stack.Screen name="UsualWeek" getComponent={() => UsualWeekSheet} />
         </Stack.Group>
         <Stack.Group screenLayout={modalLayer} screenOptions={{ presentation: 'fullScreenModal' }}>
           <Stack.Screen name="Year" getComponent={() => YearScreen} />
           <Stack.Screen name="Target" getComponent={() => TargetScreen} />
           <Stack.Screen name="Holidays" getComponent={() => HolidaysScreen} />
+          <Stack.Screen name="Days" getComponent={() => DaysScreen} />
+          <Stack.Screen name="Allowances" getComponent={() => AllowancesScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="ImportDetails" getComponent={() => ImportDetailsScreen} />

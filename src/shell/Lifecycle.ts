@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useActions, useServices } from '../hooks/useAppStore';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useActions, useAppState, useServices } from '../hooks/useAppStore';
 import { useSettled } from '../hooks/useSettled';
 import { MINUTE_MS } from '../store/state';
 
@@ -9,6 +10,7 @@ export function Lifecycle() {
   const actions = useActions();
   const { notifier } = useServices();
   const painted = useSettled();
+  useAnnouncement(useAppState((state) => state.message?.text));
 
   useEffect(() => {
     if (painted) void actions.enterForeground();

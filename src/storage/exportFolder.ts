@@ -6,9 +6,9 @@ import type { Folder, FolderFile } from '../types/services';
 import { readText, removeAll, writeChecked } from './fileWrites';
 import { pause } from './queue';
 
-const BACKUP_PREFIX = 'dayperch-backup-';
-
-export const isBackup = (name: string) => name.startsWith(BACKUP_PREFIX);
+/** Exact, because the export of someone who calls themselves "Backup" starts the same way. */
+export const isBackup = (name: string) =>
+  /^dayperch-backup-[\d-]{10}-\d{4}(-(no)?\d+)?\.json$/.test(name);
 
 /** Backups are numbered, since a clock can be wrong. Those of release 1.0 are not, and come first. */
 const numberOf = ({ name }: FolderFile) => Number(/-no(\d+)\.json$/.exec(name)?.[1] ?? 0);
@@ -45,7 +45,7 @@ export function createExportFolder(folder: Folder) {
 
     async nextBackupName(now: Date) {
       const number = Math.max(0, ...(await listBackups()).map(numberOf)) + 1;
-      return `${BACKUP_PREFIX}${toDateKey(now)}-${toTimeKey(now).replace(':', '')}-no${number}.json`;
+      return `dayperch-backup-${toDateKey(now)}-${toTimeKey(now).replace(':', '')}-no${number}.json`;
     },
 
     writeBackup: (name: string, text: string) => writeChecked(folder, name, text),

@@ -7,6 +7,7 @@ import type { Services } from '../types/services';
 import { createEntryActions } from './entryActions';
 import { createFillActions } from './fillActions';
 import { createReminders } from './reminders';
+import { createReportAction } from './reportAction';
 import { createState, refreshToday } from './state';
 import { createSteps, type Steps } from './steps';
 import { createTransferActions } from './transferActions';
@@ -47,7 +48,8 @@ export function createAppStore(services: Services) {
     ...createFillActions(state, steps, entryActions),
     ...steps.actions,
     ...reminders.actions,
-    ...createTransferActions(state, logbook, services.files),
+    ...createTransferActions(state, logbook, services),
+    shareReport: createReportAction(state, logbook, services),
     updateSettings: logbook.changeSettings,
     retryStorage: logbook.catchUp,
     giveUpUnreadable: logbook.giveUpUnreadable,

@@ -1,4 +1,5 @@
 import { UNDO_MS } from '../constants/limits';
+import { describeOverruns } from '../core/allowances';
 import { describeUndo } from '../core/changeWording';
 import { isSupportedDate } from '../core/dates';
 import { mergeUnseen } from '../core/entries';
@@ -68,7 +69,11 @@ export function createSteps(state: StateStore, logbook: Logbook, device: Device)
       const refusal = refusalOf(after);
       if (refusal !== undefined) return say(refusal);
       const { log, settings } = state.getState();
-      take({ text, after, before: changesFor(Object.keys(after), (date) => entryOn(log, date)) });
+      take({
+        text: [text, ...describeOverruns(state.getState(), after)].join('. '),
+        after,
+        before: changesFor(Object.keys(after), (date) => entryOn(log, date)),
+      });
       if (settings.hapticsEnabled) device.tapFeedback();
     },
 

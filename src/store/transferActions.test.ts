@@ -37,7 +37,8 @@ describe('export', () => {
     const part = await outcomeOf(
       app.exportFile({ ...FULL_BACKUP, range: { start: '2027-02-01', end: '2027-02-01' } }),
     );
-    expect(phone.fileNames()).toEqual(['dayperch-2027-03-18.json', 'dayperch-2027-03-18-2.json']);
+    const again = await outcomeOf(app.exportFile(FULL_BACKUP));
+    expect([whole, again]).toEqual(['dayperch-2027-03-18.json', 'dayperch-2027-03-18-2.json']);
     expect(JSON.parse(phone.fileText(whole))).toMatchObject({
       app: 'work-mode-tracker',
       schemaVersion: 2,

@@ -1,4 +1,4 @@
-import { toDateKey } from '../core/dates';
+import { fileStem } from '../core/fileNames';
 import { toCsv } from '../core/formats/csvFile';
 import { toJson } from '../core/formats/jsonFile';
 import { allEntries, entriesWithin } from '../core/log';
@@ -7,12 +7,16 @@ import type { Logbook } from '../storage/logbook';
 import { createQueue, pause } from '../storage/queue';
 import { describeUnreadable } from '../storage/snapshot';
 import type { Settings } from '../types/model';
-import type { Files } from '../types/services';
+import type { Services } from '../types/services';
 import type { ExportOptions, ImportPlan } from '../types/transfer';
 import type { StateStore } from './state';
 
 /** Export, import and Delete all. They run one at a time, and reject with a `Refusal`. */
-export function createTransferActions(state: StateStore, logbook: Logbook, files: Files) {
+export function createTransferActions(
+  state: StateStore,
+  logbook: Logbook,
+  { files, printer }: Services,
+) {
   const { exportFolder } = logbook;
   const enqueue = createQueue();
 
@@ -28,7 +32,8 @@ export function createTransferActions(state: StateStore, logbook: Logbook, files
   }
 
   async function exportFile({ format, range, includeNotes }: ExportOptions): Promise<string> {
-    const { log, settings } = await wholeState();
+    const current = await wholeState();
+    const { log, settings } = current;
     const entries = range ? entriesWithin(log, range) : allEntries(log);
     const now = new Date();
     const text =
@@ -36,7 +41,7 @@ export function createTransferActions(state: StateStore, logbook: Logbook, files
         ? toCsv(entries, includeNotes)
         : toJson(entries, now.toISOString(), range ? undefined : settings);
     return exportFolder
-      .writeExport(`dayperch-${toDateKey(now)}`, format, text)
+      .writeExport(fileStem(current, range), format, text)
       .catch(refuse(SAVE_FAILED, 'The file could not be written.'));
   }
 
@@ -54,6 +59,7 @@ export function createTransferActions(state: StateStore, logbook: Logbook, files
   async function deleteAll(exportsToo: boolean) {
     await logbook
       .erase()
+      .then(printer.forget)
       .then(() => exportFolder.removeWhere(() => exportsToo))
       .catch(refuse("Couldn't delete everything, try again"));
   }

@@ -17,6 +17,7 @@ export function buildTheme(
     onFill: textOn(fill),
     tint: mix(fill, surfaces.card, tintShare),
     faded: mix(fill, surfaces.card, 0.24),
+    planned: mix(fill, surfaces.card, 0.42),
     ink: mix(fill, surfaces.text, 0.62),
     glow: `0 4px 12px ${withAlpha(fill, dark ? 0.22 : 0.36)}`,
   });
@@ -31,7 +32,7 @@ export function buildTheme(
       faint: mix(surfaces.muted, surfaces.card, 0.55),
       wash: mix(accent, surfaces.card, 0.09),
       scrim: withAlpha(BLACK, dark ? 0.62 : 0.45),
-      frost: withAlpha(surfaces.card, 0.8),
+      frost: withAlpha(surfaces.card, 0.96),
       inverse: surfaces.text,
       onInverse: surfaces.card,
       inverseAccent: dark ? preset.light : preset.dark,

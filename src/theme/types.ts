@@ -8,6 +8,8 @@ export interface Hue {
   tint: string;
   /** A planned day. */
   faded: string;
+  /** The planned part of a bar. */
+  planned: string;
   /** An icon on `tint` or `faded`. */
   ink: string;
   /** A box shadow under `fill`. */

@@ -3,6 +3,9 @@ export type Status = 'WFH' | 'WFO' | 'LEAVE' | 'OTHER';
 /** What Quick fill does to the days that it touches. */
 export type FillMode = Status | 'CLEAR';
 
+/** Which days a list shows. Without one, it shows every marked day. */
+export type DayFilter = Status | 'UNMARKED';
+
 /** A local calendar date, `YYYY-MM-DD`. These sort and compare as text. */
 export type DateKey = string;
 
@@ -56,6 +59,15 @@ export interface OwnHoliday {
   everyYear: boolean;
 }
 
+export interface Allowance {
+  name: string;
+  statuses: readonly Status[];
+  /** A year. */
+  days: number;
+  /** `MM-DD` */
+  renews: string;
+}
+
 /** The settings that keep their earlier values, so that a change leaves the past alone. */
 export type DatedRule = 'workdays' | 'officeTarget' | 'holidayRegion';
 
@@ -88,6 +100,11 @@ export interface Settings {
   earlier?: { [Rule in DatedRule]?: readonly EarlierValue<Rule>[] };
   /** By weekday. */
   usualWeek?: Readonly<Partial<Record<number, Status>>>;
+  allowances?: readonly Allowance[];
+  /** For reports and the names of files. */
+  ownerName?: string;
+  /** Summary's last custom range. */
+  customRange?: DateRange;
   onboardingDone: boolean;
   schemaVersion: number;
 }

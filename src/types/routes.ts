@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DateKey, MonthKey } from './model';
+import type { Allowance, DateKey, DateRange, DayFilter, MonthKey } from './model';
 import type { ImportDetails } from './transfer';
 
 export type TabRoutes = {
@@ -18,6 +18,10 @@ export type StackRoutes = {
   Holidays: undefined;
   OwnHoliday: { date: DateKey };
   UsualWeek: undefined;
+  Days: { filter?: DayFilter; range?: DateRange };
+  Allowances: undefined;
+  Allowance: { allowance: Allowance; index: number };
+  Report: { range: DateRange };
   Export: undefined;
   Import: undefined;
   ImportDetails: ImportDetails;

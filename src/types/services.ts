@@ -69,6 +69,19 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
 }
 
+/** In points. */
+export interface Paper {
+  width: number;
+  height: number;
+  margin: number;
+}
+
+export interface Printer {
+  sharePdf(name: string, html: string, paper: Paper): Promise<void>;
+  /** Deletes the last PDF, which is kept until then because another app may still be reading it. */
+  forget(): Promise<void>;
+}
+
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
   label: string;
@@ -92,6 +105,7 @@ export interface Services {
   storage: KeyValueStorage;
   notifier: Notifier;
   files: Files;
+  printer: Printer;
   device: Device;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

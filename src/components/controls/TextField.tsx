@@ -7,10 +7,11 @@ import { Text } from '../basics/Text';
 interface Props extends TextInputProps {
   label: string;
   value: string;
+  error?: string;
 }
 
 /** A labelled field in a well. With `maxLength` it shows a counter. */
-export function TextField({ label, style, ...input }: Props) {
+export function TextField({ label, error, style, ...input }: Props) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -38,6 +39,11 @@ export function TextField({ label, style, ...input }: Props) {
         style={[styles.input, style]}
         {...input}
       />
+      {error !== undefined && (
+        <Text role="alert" variant="label" tone="danger" style={styles.error}>
+          {error}
+        </Text>
+      )}
     </View>
   );
 }
@@ -53,6 +59,7 @@ const useStyles = themedStyles(({ colors }) => ({
   focused: { borderColor: colors.accent },
   captions: { flexDirection: 'row', paddingHorizontal: SPACE.md },
   label: { flex: 1 },
+  error: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   input: {
     ...TYPE.body,
     minHeight: 44,

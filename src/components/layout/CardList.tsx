@@ -1,24 +1,39 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
+import { SCROLL_EVENT_MS, useScrollDivider } from './useScrollDivider';
+
+interface Props<Item> extends FlatListProps<Item> {
+  /** The list goes back to its top whenever this changes. */
+  startsOver?: string;
+}
 
 /** A long list as wide as a card. Only the rows near the screen are drawn. */
-export function CardList<Item>(props: FlatListProps<Item>) {
+export function CardList<Item>({ startsOver, ...props }: Props<Item>) {
   const { width, insets } = useLayout();
+  const { divider, onScroll } = useScrollDivider();
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startsOver]);
   return (
-    <FlatList
-      initialNumToRender={12}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        alignSelf: 'center',
-        width,
-        paddingBottom: insets.bottom + SPACE.md,
-      }}
-      {...props}
-    />
+    <>
+      {divider}
+      <FlatList
+        ref={list}
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_MS}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          alignSelf: 'center',
+          width,
+          paddingBottom: insets.bottom + SPACE.md,
+        }}
+        {...props}
+      />
+    </>
   );
 }
 

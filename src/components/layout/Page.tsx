@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { SCROLL_EVENT_MS, useScrollDivider } from './useScrollDivider';
 
 export interface PageProps extends PropsWithChildren {
   title: string;
@@ -51,25 +52,31 @@ export function Cards({ clearance, steady, scrollRef, onScrollLayout, children }
   const styles = useStyles();
   const { width, gap } = useLayout();
   const [height, setHeight] = useState(0);
+  const { divider, onScroll } = useScrollDivider();
   return (
-    <ScrollView
-      ref={scrollRef}
-      onLayout={onScrollLayout}
-      style={styles.fill}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-    >
-      <View
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={[
-          styles.column,
-          { width, gap, paddingBottom: clearance + gap },
-          steady && { minHeight: height },
-        ]}
+    <>
+      {divider}
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_MS}
+        ref={scrollRef}
+        onLayout={onScrollLayout}
+        style={styles.fill}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
       >
-        {children}
-      </View>
-    </ScrollView>
+        <View
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={[
+            styles.column,
+            { width, gap, paddingBottom: clearance + gap },
+            steady && { minHeight: height },
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </>
   );
 }
 

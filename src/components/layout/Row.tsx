@@ -1,5 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
@@ -14,7 +21,7 @@ interface RowProps {
   icon: IconName;
   hue: HueName;
   title: string;
-  caption?: string;
+  caption?: ReactNode;
 }
 
 /** An icon, a title with its caption, and a control at the end. */
@@ -59,13 +66,30 @@ interface LinkProps extends RowProps {
   disabled?: boolean;
   /** For a row that unfolds what is beneath it. */
   expanded?: boolean;
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function LinkRow({ onPress, disabled, expanded, testID, ...row }: LinkProps) {
+export function LinkRow({
+  onPress,
+  disabled,
+  expanded,
+  spokenLabel,
+  style,
+  testID,
+  ...row
+}: LinkProps) {
   const { colors } = useTheme();
   return (
-    <Tappable testID={testID} disabled={disabled} aria-expanded={expanded} onPress={onPress}>
+    <Tappable
+      testID={testID}
+      disabled={disabled}
+      aria-expanded={expanded}
+      aria-label={spokenLabel}
+      style={style}
+      onPress={onPress}
+    >
       <Row {...row}>
         <Icon name={expanded ? 'chevron-down' : 'chevron-forward'} size={17} color={colors.muted} />
       </Row>

@@ -88,6 +88,11 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   );
 }
 
+/** The line under Save. It always takes its room, so that Save has one place. */
+export function UnderSave({ children }: PropsWithChildren) {
+  return <View style={useStyles().underSave}>{children}</View>;
+}
+
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
   sheet: {
@@ -107,6 +112,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
+  underSave: { height: 48, justifyContent: 'center' },
   body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, gap: SPACE.xs },
 }));

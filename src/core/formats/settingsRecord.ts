@@ -1,15 +1,19 @@
 // The stored settings: their defaults, and which values each field may hold.
 import {
+  MAX_ALLOWANCES,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  MAX_RANGE_DAYS,
   MOST_TARGET_DAYS,
   ROLLING_WEEKS,
 } from '../../constants/limits';
 import { STATUSES } from '../../constants/statuses';
 import { ACCENTS, SWATCHES } from '../../theme/palette';
-import type { OfficeTarget, Settings } from '../../types/model';
+import type { Allowance, DateRange, OfficeTarget, Settings } from '../../types/model';
+import { isRealDate } from '../dates';
 import { isStatus } from '../entries';
 import { isObject, isSameJson, type Fields } from '../json';
+import { rangeError } from '../periods';
 import {
   isBoolean,
   isDate,
@@ -78,6 +82,14 @@ function isTarget(value: unknown): boolean {
   );
 }
 
+export const ALLOWANCE_CHECKS = {
+  name: (name) => textUpTo(MAX_NAME_LENGTH)(name) && name !== '',
+  statuses: (statuses) =>
+    Array.isArray(statuses) && statuses.length > 0 && statuses.every(isStatus),
+  days: wholeNumber(0, MAX_RANGE_DAYS),
+  renews: (day) => typeof day === 'string' && isRealDate(`2000-${day}`),
+} satisfies Record<keyof Allowance, Check>;
+
 const isRegion = textLike(/^[A-Z]{2}(-.{1,24})?$/);
 
 const earlierValues = (isValue: Check) =>
@@ -108,6 +120,10 @@ const IS_VALID: Record<keyof Settings, Check> = {
   usualWeek: (week) =>
     isObject(week) &&
     Object.entries(week).every(([day, status]) => /^[0-6]$/.test(day) && isStatus(status)),
+  allowances: listOf(shape(ALLOWANCE_CHECKS), MAX_ALLOWANCES),
+  ownerName: textUpTo(MAX_NAME_LENGTH),
+  customRange: (range) =>
+    shape({ start: isDate, end: isDate })(range) && !rangeError(range as DateRange),
   onboardingDone: isBoolean,
   schemaVersion: oneOf(SCHEMA_VERSION),
 };

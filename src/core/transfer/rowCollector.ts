@@ -8,7 +8,7 @@ import type {
   UnknownWord,
 } from '../../types/transfer';
 import { isRealDate, isSupportedDate } from '../dates';
-import { cleanNote, shortenNote } from '../notes';
+import { cleanNote, shortenNote, withEllipsis } from '../notes';
 
 /** How many rows long work handles between two yields. */
 export const ROWS_PER_STEP = 250;
@@ -18,10 +18,7 @@ const WORDS_OFFERED = 20;
 const WORDS_COUNTED = 5000;
 const QUOTED_LENGTH = 30;
 
-export function quoted(text: string): string {
-  const start = shortenNote(text, QUOTED_LENGTH);
-  return `“${start}${start === text ? '' : '…'}”`;
-}
+export const quoted = (text: string) => `“${withEllipsis(text, QUOTED_LENGTH)}”`;
 
 export const rowName = (format: ParsedImport['format'], line: number) =>
   `${format === 'csv' ? 'Line' : 'Entry'} ${line}`;

@@ -6,17 +6,18 @@ import { latestMissedDay } from '../../core/missedDay';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
+import { SPACE } from '../../theme/scales';
 import type { DateKey } from '../../types/model';
 import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
 import { TabScreen } from '../shared/TabScreen';
+import { UndoBar } from '../shared/UndoBar';
 import { TargetOffer, useAdvice } from './AdviceCard';
 import { MissedDayCard } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
 import { MonthTarget } from './MonthTarget';
-import { QuickFillButtons } from './QuickFillButtons';
 import { QuickFillCard } from './QuickFillCard';
+import { TitleButtons } from './TitleButtons';
 import { TodayCard } from './TodayCard';
-import { UndoBar } from './UndoBar';
 import { useCalendarRoom } from './useCalendarRoom';
 import { useFirstHint } from './useFirstHint';
 import { useQuickFill } from './useQuickFill';
@@ -26,7 +27,7 @@ import { useVisibleMonth } from './useVisibleMonth';
 
 export function CalendarScreen() {
   const scroll = useRef<ScrollView>(null);
-  const { gap } = useLayout();
+  const { gap, dense, tabBarHeight } = useLayout();
   const { clearDays } = useActions();
   const { fillMode, setFillMode, startFill, stopFill } = useQuickFill();
   const { month, setMonth, showToday } = useVisibleMonth({ pinned: fillMode !== undefined });
@@ -42,7 +43,7 @@ export function CalendarScreen() {
     }, [showToday, stopFill]),
   );
 
-  const { gridHeight } = useCalendarRoom(hint !== undefined);
+  const { gridHeight, hasNoteRoom } = useCalendarRoom(hint !== undefined);
   const missedDay = useAppState((state) => remindedDay ?? latestMissedDay(state));
   const advice = useAdvice();
   const hasTarget = useAppState(({ settings }) =>
@@ -61,11 +62,7 @@ export function CalendarScreen() {
         scrollRef={scroll}
         onScrollLayout={snackbar.onScrollLayout}
         actions={
-          <QuickFillButtons
-            filling={fillMode !== undefined}
-            onStart={startFill}
-            onDone={stopFill}
-          />
+          <TitleButtons filling={fillMode !== undefined} onStart={startFill} onDone={stopFill} />
         }
       >
         <MonthCard
@@ -85,9 +82,13 @@ export function CalendarScreen() {
           {fillMode ? (
             <QuickFillCard mode={fillMode} onChange={setFillMode} />
           ) : (
-            <TodayCard highlighted={highlighted} onHeldBack={askAboutNotes} />
+            <TodayCard
+              highlighted={highlighted}
+              showsNote={hasNoteRoom}
+              onHeldBack={askAboutNotes}
+            />
           )}
-          {!snackbar.below && <UndoBar place="heading" />}
+          {!snackbar.below && <UndoBar edge={{ top: dense ? -SPACE.sm : -2 }} />}
         </View>
         {!fillMode && (
           <View style={{ gap }}>
@@ -98,7 +99,7 @@ export function CalendarScreen() {
           </View>
         )}
       </TabScreen>
-      {snackbar.below && <UndoBar place="below" />}
+      {snackbar.below && <UndoBar edge={{ bottom: tabBarHeight + SPACE.sm }} />}
       {heldBack && (
         <DeleteNotesDialog
           dates={heldBack}

@@ -1,45 +1,25 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Caption } from '../../components/basics/Caption';
-import { StatusKey } from '../../components/charts/StatusKey';
-import { STATUSES } from '../../constants/statuses';
-import { describeUnknown, isMonthKnown } from '../../core/day';
-import { countStatuses } from '../../core/entries';
-import { formatMonth, spokenCounts } from '../../core/wording';
-import { useAppState, useLaggingState } from '../../hooks/useAppStore';
+import { monthsFrom } from '../../core/periods';
+import { formatMonth } from '../../core/wording';
 import { SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import type { MonthKey } from '../../types/model';
+import { StatusTotals } from '../shared/StatusTotals';
 
 export const MonthStrip = memo(function MonthStrip({ month }: { month: MonthKey }) {
-  const styles = useStyles();
-  const log = useLaggingState((state) => state.log);
-  const counts = countStatuses(Object.values(log[month] ?? {}));
-  const unknown = useAppState((state) =>
-    isMonthKnown(state, month) ? undefined : describeUnknown(state, month),
-  );
   return (
-    <View
+    <StatusTotals
       testID="month-strip"
-      accessible
-      role="group"
-      aria-label={unknown ?? `${formatMonth(month)}: ${spokenCounts(counts)}`}
-      style={styles.strip}
-    >
-      {unknown ? (
-        <Caption growth="boxed">{unknown}</Caption>
-      ) : (
-        STATUSES.map((status) => <StatusKey key={status} status={status} count={counts[status]} />)
-      )}
-    </View>
+      name={formatMonth(month)}
+      range={monthsFrom(month)}
+      style={useStyles().strip}
+    />
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    columnGap: 0,
     minHeight: 37,
     marginTop: SPACE.xs,
     paddingVertical: SPACE.sm,

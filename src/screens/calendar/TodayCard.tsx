@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../components/basics/Caption';
+import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { StatusButtons } from '../../components/controls/StatusButtons';
+import { Tappable } from '../../components/controls/Tappable';
 import { Card } from '../../components/layout/Card';
 import { Spread } from '../../components/layout/Spread';
 import { dayOn } from '../../core/day';
@@ -11,16 +14,41 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
-import { RADIUS } from '../../theme/scales';
-import { themedStyles } from '../../theme/useTheme';
-import type { Status } from '../../types/model';
+import { RADIUS, SIZE, SPACE } from '../../theme/scales';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { DateKey, Status } from '../../types/model';
 
 interface Props {
   highlighted: boolean;
+  showsNote: boolean;
   onHeldBack(dates: HeldBack): void;
 }
 
-export const TodayCard = memo(function TodayCard({ highlighted, onHeldBack }: Props) {
+const NoteLine = memo(function NoteLine({ date, note }: { date: DateKey; note?: string }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  return (
+    <Tappable
+      testID="today-note"
+      onPress={() => navigation.navigate('Day', { date })}
+      style={styles.note}
+    >
+      <Icon name="create-outline" size={17} color={colors.accent} />
+      <Text
+        variant={note ? 'caption' : 'label'}
+        tone={note ? 'text' : 'accent'}
+        growth="large"
+        numberOfLines={1}
+        style={styles.shrink}
+      >
+        {note ?? 'Add note'}
+      </Text>
+    </Tappable>
+  );
+});
+
+export const TodayCard = memo(function TodayCard({ highlighted, showsNote, onHeldBack }: Props) {
   const styles = useStyles();
   const { markToday } = useActions();
   const { dense } = useLayout();
@@ -39,18 +67,26 @@ export const TodayCard = memo(function TodayCard({ highlighted, onHeldBack }: Pr
         <Text role="heading" variant="cardTitle" growth="large">
           Today
         </Text>
-        <Caption growth="large" style={styles.date}>
+        <Caption growth="large" style={styles.shrink}>
           {holiday ? dotted(formatWeekdayAndDay(today, 'short'), holiday) : date}
         </Caption>
       </Spread>
       <StatusButtons name="today" value={entry?.status} usual={usual} onPress={mark} />
+      {showsNote && <NoteLine date={today} note={entry?.note} />}
       {highlighted && <View testID="today-focus" style={[StyleSheet.absoluteFill, styles.focus]} />}
     </Card>
   );
 });
 
 const useStyles = themedStyles(({ hues }) => ({
-  date: { flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: SIZE.touch,
+    marginVertical: -SPACE.sm,
+  },
   focus: {
     borderWidth: 2.5,
     borderRadius: RADIUS.card,

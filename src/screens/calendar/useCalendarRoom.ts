@@ -8,6 +8,7 @@ const HEIGHTS = {
   aroundGrid: 123,
   todayHeading: 22,
   hint: 26,
+  note: 36,
   missedDay: 68,
   target: 118,
   extraLines: 44,
@@ -37,5 +38,5 @@ export function useCalendarRoom(hasHint: boolean) {
     SIZE.tabBar;
   const room = safeHeight - taken;
   const gridHeight = compact ? clamp(room, 6 * 30, 6 * 36) : clamp(room, 6 * 36, 6 * 44);
-  return { gridHeight, spare: room - gridHeight };
+  return { gridHeight, hasNoteRoom: room - gridHeight >= HEIGHTS.note };
 }

@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusButtons } from '../../components/controls/StatusButtons';
 import { TextField } from '../../components/controls/TextField';
-import { Sheet } from '../../components/layout/Sheet';
+import { Sheet, UnderSave } from '../../components/layout/Sheet';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { dayOn } from '../../core/day';
 import { cleanNote, joinNotes } from '../../core/notes';
@@ -47,8 +46,7 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
             disabled={!status}
             onPress={() => status && finish(() => saveDay(date, status, note))}
           />
-          {/* Always takes its room, so that Save has one place. */}
-          <View style={styles.underSave}>
+          <UnderSave>
             {entry && (
               <Button
                 label="Delete entry"
@@ -63,7 +61,7 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
                 Pick a status to save this note
               </Text>
             )}
-          </View>
+          </UnderSave>
         </>
       }
     >
@@ -99,5 +97,3 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ underSave: { height: 48, justifyContent: 'center' } });

@@ -6,15 +6,26 @@ import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { Row, SwitchRow } from '../../components/layout/Row';
 import { monthOf } from '../../core/dates';
+import { isSameJson } from '../../core/json';
 import { countEntries, entriesWithin } from '../../core/log';
-import { monthsFrom, rangeError } from '../../core/periods';
+import {
+  asNamedPeriod,
+  monthsFrom,
+  rangeError,
+  rangeOfPeriod,
+  stepPeriod,
+  supportedPart,
+  type Period,
+} from '../../core/periods';
 import { counted } from '../../core/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useActions, useAppState, useSetting } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import type { ExportOptions } from '../../types/transfer';
 import { ModalScreen } from '../shared/ModalScreen';
+import { PERIOD_OPTIONS, PeriodStepper } from '../shared/PeriodStepper';
 import { RangeFields } from '../shared/RangeFields';
+import { useOwnerName } from '../shared/useOwnerName';
 
 const FORMATS = [
   { value: 'json', label: 'JSON' },
@@ -22,8 +33,9 @@ const FORMATS = [
 ] as const;
 
 const PERIODS = [
-  { value: false, label: 'All' },
-  { value: true, label: 'Range' },
+  { value: 'all', label: 'All' } as const,
+  ...PERIOD_OPTIONS,
+  { value: 'custom', label: 'Range' } as const,
 ];
 
 export function ExportScreen() {
@@ -33,11 +45,20 @@ export function ExportScreen() {
   const today = useAppState((state) => state.today);
   const [format, setFormat] = useState<ExportOptions['format']>('json');
   const [includeNotes, setIncludeNotes] = useState(true);
-  const [limited, setLimited] = useState(false);
-  const [dates, setDates] = useState(() => monthsFrom(monthOf(today)));
-  const [savedName, setSavedName] = useState<string>();
+  const firstDay = useSetting('firstDayOfWeek');
+  const owner = useOwnerName();
+  /** All days, while unset. */
+  const [period, setPeriod] = useState<Period>();
+  const [saved, setSaved] = useState<{ name: string; choices: unknown }>();
 
-  const range = limited ? dates : undefined;
+  const range = useMemo(
+    () => period && rangeOfPeriod(period, today, firstDay),
+    [period, today, firstDay],
+  );
+  const choices = [format, includeNotes, range, owner.name];
+  // The card names a file only under the options that made it.
+  const savedName = saved && isSameJson(saved.choices, choices) ? saved.name : undefined;
+  if (saved && !savedName) setSaved(undefined);
   const error = range && rangeError(range, Infinity);
   const count = useMemo(
     () => (range ? entriesWithin(log, range).length : countEntries(log)),
@@ -46,10 +67,17 @@ export function ExportScreen() {
 
   useAnnouncement(savedName && `Saved as ${savedName}`);
 
+  function choose(choice: (typeof PERIODS)[number]['value']) {
+    if (choice === 'custom')
+      setPeriod({ unit: 'custom', range: supportedPart(range ?? monthsFrom(monthOf(today))) });
+    else setPeriod(choice === 'all' ? undefined : choice);
+  }
+
   async function exportAndShare() {
-    setSavedName(undefined);
+    setSaved(undefined);
+    void owner.save();
     const name = await exportFile({ format, range, includeNotes });
-    setSavedName(name);
+    setSaved({ name, choices });
     await shareFile(name);
   }
 
@@ -58,6 +86,16 @@ export function ExportScreen() {
       title="Export"
       footer={
         <>
+          {savedName !== undefined && (
+            <Card dense role="status">
+              <Row
+                icon="checkmark-circle"
+                hue="accent"
+                title={savedName}
+                caption="Saved in the app"
+              />
+            </Card>
+          )}
           {failure && <Banner {...failure} />}
           <Button
             label={busy && !savedName ? 'Exporting…' : 'Export'}
@@ -100,24 +138,31 @@ export function ExportScreen() {
         )}
       </Card>
       <Card title="Period">
-        <Segmented label="Period" options={PERIODS} value={limited} onChange={setLimited} />
-        {range && <RangeFields range={range} error={error} onChange={setDates} />}
+        <Segmented
+          label="Period"
+          options={PERIODS}
+          columns={3}
+          value={period ? (period.unit === 'custom' ? 'custom' : asNamedPeriod(period)) : 'all'}
+          onChange={choose}
+        />
+        {period &&
+          range &&
+          (period.unit === 'custom' ? (
+            <RangeFields
+              range={range}
+              error={error}
+              onChange={(dates) => setPeriod({ unit: 'custom', range: dates })}
+            />
+          ) : (
+            <PeriodStepper range={range} onStep={(step) => setPeriod(stepPeriod(period, step))} />
+          ))}
         {!error && (
           <Text variant="caption" tone="muted">
             {count > 0 ? `${counted(count, 'day')} to export` : 'No days marked in this period'}
           </Text>
         )}
       </Card>
-      {savedName !== undefined && (
-        <Card role="status">
-          <Row
-            icon="checkmark-circle"
-            hue="accent"
-            title={savedName}
-            caption="Saved in the app. Share it to keep a copy off this phone; Import lists it too."
-          />
-        </Card>
-      )}
+      <Card dense>{owner.field}</Card>
     </ModalScreen>
   );
 }

@@ -64,7 +64,7 @@ export function RegionPicker({ onPick, onBack }: Props) {
       list={
         <>
           <CardList
-            key={country}
+            startsOver={country ?? search}
             data={choices}
             ListEmptyComponent={<Caption centered>No country or state has that name.</Caption>}
             renderItem={({ item, index }) => (

@@ -102,6 +102,13 @@ export function WorkWeekCard() {
         caption={target ? describeTarget(target) : 'Off'}
         onPress={() => navigation.navigate('Target')}
       />
+      <LinkRow
+        icon="hourglass"
+        hue="amber"
+        title="Allowances"
+        caption={settings.allowances?.map(({ name }) => name).join(', ') || 'Off'}
+        onPress={() => navigation.navigate('Allowances')}
+      />
     </Card>
   );
 }

@@ -8,7 +8,6 @@ import { Tappable } from '../../components/controls/Tappable';
 import { Card } from '../../components/layout/Card';
 import { Spread } from '../../components/layout/Spread';
 import type { TargetCardText } from '../../core/target/card';
-import { withAlpha } from '../../theme/color';
 import { SIZE, SPACE } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
 
@@ -32,7 +31,7 @@ export function TargetCard({ card, testID, oneLine, onPress }: Props) {
   const { icon, hue } = MOODS[card.mood];
   const fills = {
     done: hues.WFO.fill,
-    planned: withAlpha(hues.WFO.fill, 0.4),
+    planned: hues.WFO.planned,
     met: hues.green.fill,
     short: hues.amber.fill,
     empty: colors.well,

@@ -8,10 +8,11 @@ import { STATUS_INFO } from '../../constants/statuses';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { MonthKey } from '../../types/model';
 
 const PICTURE = [null, 'WFH', null, null, null, 'WFO', 'LEAVE', null, null] as const;
 
-export function EmptyPeriod() {
+export function EmptyPeriod({ month }: { month: MonthKey }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { hues } = useTheme();
@@ -45,7 +46,7 @@ export function EmptyPeriod() {
       </View>
       <Button
         label="Go to calendar"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Calendar', params: { month } })}
       />
     </Card>
   );

@@ -5,29 +5,39 @@ import { Caption } from '../../components/basics/Caption';
 import { Card } from '../../components/layout/Card';
 import { LinkRow, Row } from '../../components/layout/Row';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
-import { describeUnknown } from '../../core/day';
+import { isWithin, monthOf } from '../../core/dates';
+import { describeUnknown, type DaySource } from '../../core/day';
 import { describeTableYears, lacksHolidays } from '../../core/holidays/holidays';
 import { percent } from '../../core/numbers';
-import { streak, summarize, unknownMonthIn } from '../../core/summary';
+import { supportedPart } from '../../core/periods';
+import { streak, unknownMonthIn, type Summary } from '../../core/summary';
 import { targetCardFor } from '../../core/target/card';
 import { formatPercent, plural } from '../../core/wording';
 import { useAppState } from '../../hooks/useAppStore';
-import { useTabDaySource } from '../../hooks/useDaySource';
 import { areSettingsUnreadable } from '../../storage/snapshot';
 import { SPACE } from '../../theme/scales';
 import type { DateRange } from '../../types/model';
+import { AllowancesCard } from '../shared/AllowancesCard';
 import { TargetCard } from '../shared/TargetCard';
 import { BreakdownCard } from './BreakdownCard';
 import { EmptyPeriod } from './EmptyPeriod';
 import { Figure } from './Figure';
 import { ShareCard } from './ShareCard';
 
-export const Figures = memo(function Figures({ range }: { range: DateRange }) {
+interface Props {
+  source: DaySource;
+  range: DateRange;
+  summary: Summary | undefined;
+}
+
+export const Figures = memo(function Figures({ source, range, summary }: Props) {
   const navigation = useNavigation();
-  const source = useTabDaySource();
   const canSetRules = !useAppState(areSettingsUnreadable);
   const run = useMemo(() => streak(source), [source]);
-  const summary = summarize(source, range);
+  const nudge =
+    run.ifMarked && isWithin(source.today, range)
+      ? `Mark today to make it ${run.ifMarked}`
+      : undefined;
   const unknown = unknownMonthIn(source, range);
   const card = targetCardFor(source, range);
   const editTarget = () => navigation.navigate('Target');
@@ -37,7 +47,10 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
     return (
       <>
         {range.end >= source.today && target}
-        <EmptyPeriod />
+        <EmptyPeriod
+          month={monthOf(isWithin(source.today, range) ? source.today : supportedPart(range).start)}
+        />
+        <AllowancesCard source={source} date={range.end} />
       </>
     );
   }
@@ -67,6 +80,7 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
             spokenLabel={STATUS_INFO[status].words}
             value={summary?.counts[status]}
             unit={summary && `(${formatPercent(percent(summary.counts[status], summary.total))})`}
+            onPress={() => navigation.navigate('Days', { filter: status, range })}
           />
         ))}
         <Figure
@@ -76,13 +90,7 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
           label="Streak"
           value={run.length}
           unit={run.length === undefined ? undefined : plural(run.length, 'day')}
-          caption={
-            run.unknown
-              ? describeUnknown(source, run.unknown)
-              : run.ifMarked
-                ? `Mark today to make it ${run.ifMarked}`
-                : undefined
-          }
+          caption={run.unknown ? describeUnknown(source, run.unknown) : nudge}
         />
         <Figure
           testID="unmarked"
@@ -91,6 +99,7 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
           label="Unmarked"
           value={summary?.unmarked}
           unit={summary && plural(summary.unmarked, 'weekday')}
+          onPress={() => navigation.navigate('Days', { filter: 'UNMARKED', range })}
         />
       </View>
       {lacksHolidays(source.settings, range) && <Caption centered>{describeTableYears()}</Caption>}
@@ -107,6 +116,7 @@ export const Figures = memo(function Figures({ range }: { range: DateRange }) {
         </Card>
       )}
       {summary && <BreakdownCard source={source} range={range} />}
+      <AllowancesCard source={source} date={range.end} />
     </>
   );
 });

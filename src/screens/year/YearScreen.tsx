@@ -1,19 +1,24 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { IconButton } from '../../components/controls/IconButton';
+import { Card } from '../../components/layout/Card';
 import { FIRST_YEAR, LAST_YEAR } from '../../constants/limits';
 import { monthsOf } from '../../core/dates';
+import { monthsFrom } from '../../core/periods';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme/scales';
 import type { StackRoutes } from '../../types/routes';
 import { ModalScreen } from '../shared/ModalScreen';
+import { StatusTotals } from '../shared/StatusTotals';
 import { MiniMonth } from './MiniMonth';
 
 export function YearScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Year'>) {
   const [year, setYear] = useState(route.params.year);
   const width = Math.floor((useLayout().width - 2 * SPACE.sm) / 3);
+  const range = monthsFrom(`${year}-01`, 12);
   useAnnouncement(`${year}`);
   return (
     <ModalScreen
@@ -36,7 +41,7 @@ export function YearScreen({ route, navigation }: NativeStackScreenProps<StackRo
       }
     >
       <View style={styles.months}>
-        {monthsOf({ start: `${year}-01-01`, end: `${year}-12-31` }).map((month, index) => (
+        {monthsOf(range).map((month, index) => (
           <MiniMonth
             key={index}
             month={month}
@@ -45,6 +50,10 @@ export function YearScreen({ route, navigation }: NativeStackScreenProps<StackRo
           />
         ))}
       </View>
+      <Card dense washed>
+        <Caption growth="large">{`All of ${year}`}</Caption>
+        <StatusTotals testID="year-totals" name={`${year}`} range={range} />
+      </Card>
     </ModalScreen>
   );
 }

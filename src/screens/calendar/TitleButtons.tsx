@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
@@ -16,25 +17,32 @@ interface Props {
 /** The card width from which "Step back" fits between the title and Done. */
 const FITS_LABEL = 350;
 
-/** Quick fill's part of the title row. */
-export const QuickFillButtons = memo(function QuickFillButtons({
-  filling,
-  onStart,
-  onDone,
-}: Props) {
+/** The buttons in Calendar's title row. */
+export const TitleButtons = memo(function TitleButtons({ filling, onStart, onDone }: Props) {
+  const navigation = useNavigation();
+  const { width, narrow } = useLayout();
   const { stepBack } = useActions();
   const canStepBack = useAppState((state) => state.canStepBack);
   const justUndone = useAppState(({ message }) =>
     message?.action === 'redo' ? message : undefined,
   );
-  const StepBack = useLayout().width < FITS_LABEL ? IconButton : PillButton;
+  const StepBack = width < FITS_LABEL ? IconButton : PillButton;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, filling && styles.apart]}>
       {canStepBack && <StepBack label="Step back" icon="arrow-undo" onPress={stepBack} />}
       {filling ? (
         <PillButton label="Done" filled onPress={onDone} />
       ) : (
-        <PillButton label="Quick fill" icon="brush" onPress={onStart} />
+        <>
+          <IconButton
+            tinted
+            testID="open-days"
+            icon="search"
+            label="Search days"
+            onPress={() => navigation.navigate('Days', {})}
+          />
+          <PillButton label="Quick fill" icon={narrow ? undefined : 'brush'} onPress={onStart} />
+        </>
       )}
       <TapShield after={filling} />
       {justUndone && <TapShield key={justUndone.expiresAt} />}
@@ -42,4 +50,4 @@ export const QuickFillButtons = memo(function QuickFillButtons({
   );
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.sm } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, apart: { gap: SPACE.sm } });

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { TextField } from '../../components/controls/TextField';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useActions, useSetting } from '../../hooks/useAppStore';
+
+/** The optional name on reports and files. `save` remembers it. */
+export function useOwnerName() {
+  const { updateSettings } = useActions();
+  const saved = useSetting('ownerName');
+  const [typed, setTyped] = useState(saved ?? '');
+  const name = typed.trim() || undefined;
+  return {
+    name,
+    save: () => name !== saved && updateSettings({ ownerName: name }),
+    field: (
+      <TextField
+        label="Name (optional)"
+        placeholder="Yours, or your team’s"
+        maxLength={MAX_NAME_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+    ),
+  };
+}
