@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App';
+import { backupPlace } from './src/services/backupPlace';
 import { DateTimeInput } from './src/services/DateTimeInput';
 import { device } from './src/services/device';
 import { files } from './src/services/files';
@@ -17,6 +18,7 @@ const store = createAppStore({
   storage: AsyncStorage,
   notifier: createNotifier(),
   files,
+  backupPlace,
   printer,
   device,
   DateTimeInput,

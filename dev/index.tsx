@@ -6,7 +6,7 @@ import { createAppStore } from '../src/store/appStore';
 import { Preview } from './preview/Preview';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { device } from './standIns/device';
-import { files } from './standIns/files';
+import { backupPlace, files } from './standIns/files';
 import { notifier } from './standIns/notifier';
 import { printer } from './standIns/printer';
 import { storage } from './standIns/storage';
@@ -14,7 +14,15 @@ import { storage } from './standIns/storage';
 // On by default on phones. It takes closed tabs out of the page.
 enableScreens();
 
-const store = createAppStore({ storage, notifier, files, printer, device, DateTimeInput });
+const store = createAppStore({
+  storage,
+  notifier,
+  files,
+  backupPlace,
+  printer,
+  device,
+  DateTimeInput,
+});
 
 registerRootComponent(() => (
   <SafeAreaProvider>

@@ -40,8 +40,11 @@ export const TOURS = {
       .fill('03/04/2026,Home,Head office\n04/05/2026,Office,Depot');
     await stop('import-paste');
     await app.press('Preview');
-    await app.press('Status: Choose');
-    await stop('import-unreadable');
+    await app.text('What do these words mean?').waitFor();
+    await stop('import-questions');
+    await app.press('Column 2: Status');
+    await app.button('Ignore').hover();
+    await stop('import-columns');
   },
 
   async 'the calendar and summary'(app, page, stop) {
@@ -89,6 +92,9 @@ export const TOURS = {
 
   async 'the rules'(app, page, stop) {
     await app.open({ entries: HISTORY });
+    await app.text('Automatic backup').hover({ force: true });
+    await stop('backup-advice');
+    await app.press('Later');
     await app.tap('today-WFH');
     await stop('target-offer');
     await app.press(/^Set an office target/);

@@ -1,6 +1,4 @@
-const fs = require('node:fs/promises');
-const path = require('node:path');
-const { withDangerousMod } = require('expo/config-plugins');
+const withAndroidFile = require('./withAndroidFile');
 
 const MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
@@ -8,13 +6,4 @@ const MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/an
 `;
 
 // Debug builds need the network to reach Metro, so only the release manifest drops the permission.
-module.exports = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/release');
-      await fs.mkdir(folder, { recursive: true });
-      await fs.writeFile(path.join(folder, 'AndroidManifest.xml'), MANIFEST);
-      return mod;
-    },
-  ]);
+module.exports = (config) => withAndroidFile(config, 'release/AndroidManifest.xml', MANIFEST);

@@ -89,3 +89,24 @@ test('ios: no push entitlement, both themes, and scenes', () => {
   assert.match(info, /UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   assert.match(info, /UIApplicationSceneManifest/);
 });
+
+test('android: a move to a new phone carries the log, and the cloud gets nothing', () => {
+  const [cloud, transfer] = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(
+    '</cloud-backup>',
+  );
+  assert.match(
+    read('android/app/src/main/AndroidManifest.xml'),
+    /android:dataExtractionRules="@xml\/data_extraction_rules"/,
+  );
+  assert.doesNotMatch(cloud, /<include/);
+  for (const domain of ['database', 'file']) {
+    assert.ok(cloud.includes(`<exclude domain="${domain}" path="."/>`));
+    assert.ok(transfer.includes(`<include domain="${domain}" path="."/>`));
+  }
+});
+
+test('ios: Files shows the folder of automatic backups', () => {
+  for (const key of ['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace']) {
+    assert.match(read('ios/Dayperch/Info.plist'), new RegExp(`${key}</key>\\s*<true/>`));
+  }
+});

@@ -1,3 +1,5 @@
+import { freeName } from '../src/core/fileNames';
+
 /**
  * A phone whose storage, folder and notifications outlive the app. `launch()` gives the services
  * of one run, and ends the run before it: a dead run's calls never return.
@@ -8,7 +10,7 @@ export function createPhone(records = {}) {
 
   const phone = {
     records: new Map(Object.entries(records)),
-    folders: { exports: new Map(), recovery: new Map(), safety: new Map() },
+    folders: { exports: new Map(), recovery: new Map(), safety: new Map(), chosen: new Map() },
     /** The characters that the records may hold in all. */
     capacity: Infinity,
     /** As iOS does: see `launch`. */
@@ -116,6 +118,14 @@ export function createPhone(records = {}) {
           safety: folderOn(phone.folders.safety),
           share: call('share', (name) => void phone.shared.push(name)),
           pick: call('pick', () => phone.picked),
+        },
+        backupPlace: {
+          ...folderOn(phone.folders.chosen),
+          isChosenByUser: true,
+          choose: call('chooseFolder', () => 'chosen'),
+          create: call('createFile', (_, name) =>
+            freeName(name, (tried) => phone.folders.chosen.has(tried)),
+          ),
         },
         printer: {
           sharePdf: call(

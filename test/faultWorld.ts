@@ -86,7 +86,7 @@ export async function createWorld(dates, delays) {
       const logs = [reference.all()];
       exports.add(logs);
       world.app
-        .exportFile({ format: 'json', includeNotes: true })
+        .exportAndShare({ format: 'json', includeNotes: true })
         .then(
           (name) => {
             const exported = plainDays(JSON.parse(phone.fileText(name)).entries);

@@ -5,7 +5,8 @@ import { UPDATE_NEEDED } from '../src/core/refusal';
 import { createPhone } from './fakePhone';
 import { outcomeOf, phoneWith, runStore } from './runStore';
 
-const fixture = (name) => readFileSync(`${__dirname}/fixtures/v1/${name}`, 'utf8');
+const fixture = (name, version = 1) =>
+  readFileSync(`${__dirname}/fixtures/v${version}/${name}`, 'utf8');
 
 const DAYS = [
   { date: '2024-02-29', status: 'OTHER', note: '=1+1' },
@@ -64,6 +65,25 @@ describe('format version 1', () => {
     const app = await runStore(phoneWith());
     await app.importText(fixture('export.csv'));
     expect(app.entries().map(({ date, status, note }) => ({ date, status, note }))).toEqual(DAYS);
+  });
+});
+
+describe('format version 2', () => {
+  test('stored records, with a change that waits in the journal', async () => {
+    const { 'entries:2027-01': waiting, ...records } = JSON.parse(fixture('storage.json', 2));
+    const phone = createPhone(records);
+    phone.folders.recovery.set('1.json', { bytes: Buffer.from(fixture('journal.json', 2)) });
+    const app = await runStore(phone);
+    expect([app.entries(), app.state().settings]).toEqual([ENTRIES, JSON.parse(records.settings)]);
+    expect(phone.records.get('entries:2027-01')).toBe(waiting);
+  });
+
+  test('a JSON export, which the next export carries on whole', async () => {
+    const phone = phoneWith([], { reminderEnabled: true });
+    const app = await runStore(phone);
+    await app.importText(fixture('export.json', 2), 'merge', true);
+    const { entries, settings } = JSON.parse(phone.fileText(await outcomeOf(app.backUpNow())));
+    expect([entries, settings]).toEqual([ENTRIES, JSON.parse(fixture('export.json', 2)).settings]);
   });
 });
 

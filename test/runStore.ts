@@ -3,6 +3,7 @@ import { allEntries } from '../src/core/log';
 import { planImport } from '../src/core/transfer/importPlan';
 import { readImport } from '../src/core/transfer/readImport';
 import { createAppStore } from '../src/store/appStore';
+import { sourceOf } from './entries';
 import { createPhone } from './fakePhone';
 
 /** A time without a zone is local. */
@@ -33,6 +34,19 @@ export function finish(work) {
   return step.value;
 }
 
+export const parse = (text, choices = {}, settings = {}) =>
+  finish(readImport({ text }, choices, sourceOf([], '2027-03-18', settings)));
+
+export const planFor = (entries, parsed, mode = 'merge', withSettings = false) =>
+  finish(
+    planImport(
+      sourceOf(entries, '2027-03-18'),
+      parsed,
+      { mode, withSettings },
+      new Date().toISOString(),
+    ),
+  );
+
 export const phoneWith = (entries = [], settings = {}) =>
   createPhone(recordsFor(entries, settings));
 
@@ -42,10 +56,11 @@ export function launchStore(phone) {
 
   /** Gives what Confirm would do. */
   function preview(text, mode = 'merge', withSettings = false) {
-    const parsed = finish(readImport(text, {}));
-    const plan = finish(planImport(state.getState().log, parsed, mode, new Date().toISOString()));
-    return () =>
-      actions.applyImport(plan, withSettings ? parsed.settings : undefined, () => undefined);
+    const parsed = finish(readImport({ text }, {}, state.getState()));
+    const plan = finish(
+      planImport(state.getState(), parsed, { mode, withSettings }, new Date().toISOString()),
+    );
+    return () => actions.applyImport(plan, () => undefined);
   }
 
   return {

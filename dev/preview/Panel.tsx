@@ -5,7 +5,7 @@ import { formatWeekdayAndDay } from '../../src/core/wording';
 import { removeAll } from '../../src/storage/fileWrites';
 import type { AppStore } from '../../src/store/appStore';
 import { recordsFor, SAMPLE_SETTINGS, sampleEntries } from '../sampleData';
-import { files } from '../standIns/files';
+import { backupFolder, files } from '../standIns/files';
 import { fireNext, setAllowed, tray } from '../standIns/notifier';
 import { faults } from '../standIns/storage';
 import { styles } from './styles';
@@ -13,7 +13,7 @@ import { styles } from './styles';
 async function reinstall(records: Record<string, string>) {
   await AsyncStorage.clear();
   for (const [key, text] of Object.entries(records)) await AsyncStorage.setItem(key, text);
-  for (const folder of [files.exports, files.recovery, files.safety]) {
+  for (const folder of [files.exports, files.recovery, files.safety, backupFolder]) {
     await removeAll(folder, await folder.list());
   }
   setAllowed(undefined);

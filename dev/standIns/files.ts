@@ -1,5 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Files, Folder, FolderFile } from '../../src/types/services';
+import { freeName } from '../../src/core/fileNames';
+import { removeAll } from '../../src/storage/fileWrites';
+import type { BackupPlace, Files, Folder, FolderFile } from '../../src/types/services';
 
 const describe = (file: File): FolderFile => ({
   name: file.name,
@@ -58,4 +60,23 @@ export const files: Files = {
       ? { ...describe(asset.file), release: () => URL.revokeObjectURL(asset.uri) }
       : null;
   },
+};
+
+export const backupFolder = folderNamed('backups');
+
+/** As on an iPhone, the folder is the app's own. */
+export const backupPlace: BackupPlace = {
+  isChosenByUser: false,
+  choose: async () => 'backups',
+  async create(_, name) {
+    const there = await backupFolder.list();
+    return freeName(name, (tried) => there.some((file) => file.name === tried));
+  },
+  write: backupFolder.write,
+  read: backupFolder.read,
+  remove: async (id) =>
+    removeAll(
+      backupFolder,
+      (await backupFolder.list()).filter(({ name }) => name === id),
+    ),
 };

@@ -45,3 +45,13 @@ test.each([
 ])('the date of a change: %s', (_, today, officeTarget, rule, next, from) => {
   expect(changeDate(sourceOf(MARCH, today, { officeTarget }), rule, next)).toBe(from);
 });
+
+test('a second change stops at the first, and a new start corrects the target in place', () => {
+  const earlier = { officeTarget: [{ until: '2027-03-14', value: WEEKLY }] };
+  const dateFor = (settings, next) =>
+    changeDate(sourceOf(MARCH, '2027-03-18', settings), 'officeTarget', next);
+  expect(dateFor({ officeTarget: MONTHLY, earlier }, { ...MONTHLY, amount: 40 })).toBe(
+    '2027-03-15',
+  );
+  expect(dateFor({ officeTarget: WEEKLY }, { ...WEEKLY, start: '2027-03-08' })).toBeUndefined();
+});

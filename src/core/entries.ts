@@ -42,7 +42,7 @@ export function mergeUnseen(stored?: DayEntry, made?: DayEntry | null): DayEntry
   return makeEntry({ ...stored, ...made, note, createdAt: stored.createdAt });
 }
 
-export function countStatuses(entries: readonly DayEntry[]): StatusCounts {
+export function countStatuses(entries: readonly { status: Status }[]): StatusCounts {
   const counts = { WFH: 0, WFO: 0, LEAVE: 0, OTHER: 0 };
   for (const { status } of entries) counts[status] += 1;
   return counts;

@@ -1,5 +1,5 @@
 import type { DateRange } from '../types/model';
-import { monthIndex, monthNumberOf, monthOf, yearOf } from './dates';
+import { monthIndex, monthNumberOf, monthOf, toDateKey, toTimeKey, yearOf } from './dates';
 import type { DaySource } from './day';
 import { isSameJson } from './json';
 import { monthsFrom } from './periods';
@@ -25,3 +25,14 @@ function nameOfRange(range: DateRange): string {
 /** `dayperch-team-a-2027-03`: whose days, and which. A file of all days has today's date. */
 export const fileStem = ({ settings, today }: DaySource, range?: DateRange) =>
   ['dayperch', ...slugOf(settings.ownerName ?? ''), range ? nameOfRange(range) : today].join('-');
+
+/** The name itself, or else with -2, -3 and so on before its extension. */
+export function freeName(name: string, isTaken: (name: string) => boolean): string {
+  let free = name;
+  for (let copy = 2; isTaken(free); copy++) free = name.replace(/(?=\.\w+$)/, `-${copy}`);
+  return free;
+}
+
+/** `2027-03-18-0900` */
+export const fileTime = (moment: Date) =>
+  `${toDateKey(moment)}-${toTimeKey(moment).replace(':', '')}`;

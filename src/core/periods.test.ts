@@ -48,3 +48,11 @@ test.each([
 ])('the whole months from %s to %s step by months', (start, end, next) => {
   expect(formatRange(stepPeriod({ unit: 'custom', range: { start, end } }, 1).range)).toBe(next);
 });
+
+test('four weeks stay four weeks through February', () => {
+  const period = { unit: 'custom', range: { start: '2027-01-11', end: '2027-02-07' } };
+  expect(stepPeriod(stepPeriod(period, 1), 1).range).toEqual({
+    start: '2027-03-08',
+    end: '2027-04-04',
+  });
+});

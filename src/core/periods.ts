@@ -17,7 +17,8 @@ const MONTHS_IN = { month: 1, quarter: 3, year: 12 } as const;
 
 /** A calendar unit counted from the one that holds today, so that it rolls over with the date. */
 export type Period =
-  { unit: 'week' | keyof typeof MONTHS_IN; offset: number } | { unit: 'custom'; range: DateRange };
+  | { unit: 'week' | keyof typeof MONTHS_IN; offset: number }
+  | { unit: 'custom'; range: DateRange; stepsByMonths?: boolean };
 
 export const NAMED_PERIODS = [
   { name: 'This week', unit: 'week', offset: 0 },
@@ -59,12 +60,14 @@ export function stepPeriod(period: Period, step: 1 | -1): Period {
   const { range } = period;
   const dayAfter = shiftDate(range.end, 1);
   const months = (monthIndex(dayAfter) - monthIndex(range.start)) * step;
+  // Settled at the first step, or four weeks that land on February would turn into a month.
+  const { stepsByMonths = dayNumberOf(dayAfter) === dayNumberOf(range.start) } = period;
   const stepped = (date: DateKey) =>
-    dayNumberOf(dayAfter) === dayNumberOf(range.start)
+    stepsByMonths
       ? toDateKey(addMonths(toMoment(date), months))
       : shiftDate(date, lengthOf(range) * step);
   const [start, end] = [stepped(range.start), shiftDate(stepped(dayAfter), -1)];
-  return { unit: 'custom', range: supportedPart({ start, end }) };
+  return { unit: 'custom', stepsByMonths, range: supportedPart({ start, end }) };
 }
 
 export function rangeError(range: DateRange, maxDays = MAX_RANGE_DAYS): string | undefined {

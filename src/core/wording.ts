@@ -36,6 +36,10 @@ export const formatDate = (date: DateKey, width?: Width) =>
 export const formatWeekdayAndDay = (date: DateKey, width?: Width) =>
   `${weekdayName(weekdayOf(date), width)} ${formatDay(date, width)}`;
 
+/** "Thursday 18 March 2027" */
+export const formatFullDate = (date: DateKey, width?: Width) =>
+  `${formatWeekdayAndDay(date, width)} ${yearOf(date)}`;
+
 /** "1 – 31 March 2027", or "5 Jan – 30 Oct 2026" across months. */
 export function formatRange({ start, end }: DateRange): string {
   if (start === end) return formatDate(start);
@@ -66,8 +70,7 @@ export function formatRelativeDay(date: DateKey, today: DateKey): string {
   if (date === today) return 'today';
   if (date === shiftDate(today, -1)) return 'yesterday';
   if (date === shiftDate(today, 1)) return 'tomorrow';
-  const day = formatWeekdayAndDay(date, 'short');
-  return yearOf(date) === yearOf(today) ? day : `${day} ${yearOf(date)}`;
+  return (yearOf(date) === yearOf(today) ? formatWeekdayAndDay : formatFullDate)(date, 'short');
 }
 
 export function formatTime(time: string, uses24Hours: boolean): string {
@@ -105,7 +108,7 @@ export const spokenCounts = (counts: StatusCounts) =>
   STATUSES.map((status) => `${counts[status]} ${STATUS_INFO[status].words}`).join(', ');
 
 export const spokenDay = ({ date, entry, known, holiday, usual }: Day, isToday: boolean) =>
-  `${formatWeekdayAndDay(date)} ${yearOf(date)}, ` +
+  `${formatFullDate(date)}, ` +
   (entry ? STATUS_INFO[entry.status].words : known ? 'not marked' : 'not read') +
   (entry?.note ? ', has a note' : '') +
   (holiday ? `, ${holiday}` : '') +

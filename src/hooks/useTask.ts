@@ -25,5 +25,5 @@ export function useTask() {
     setBusy(false);
   }
 
-  return { run, busy, failure };
+  return { run, busy, failure, forget: () => setFailure(undefined) };
 }

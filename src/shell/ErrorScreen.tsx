@@ -13,11 +13,10 @@ import { useTask } from '../hooks/useTask';
 
 /** Takes the place of screens that failed to draw. The store lives on, so the data can still leave. */
 export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps) {
-  const { exportFile, shareFile } = useActions();
+  const { backUpNow } = useActions();
   const { device } = useServices();
   const { insets } = useLayout();
   const { run, busy, failure } = useTask();
-  const exportAll = () => exportFile({ format: 'json', includeNotes: true }).then(shareFile);
 
   useEffect(() => device.hideSplash(), [device]);
 
@@ -36,7 +35,7 @@ export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps) {
             label="Export my data"
             look="tinted"
             disabled={busy}
-            onPress={() => run(exportAll)}
+            onPress={() => run(backUpNow)}
           />
           {failure && <Banner {...failure} />}
         </Card>

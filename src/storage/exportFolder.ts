@@ -1,5 +1,5 @@
 import { BACKUPS_KEPT } from '../constants/limits';
-import { toDateKey, toTimeKey } from '../core/dates';
+import { fileTime, freeName } from '../core/fileNames';
 import { readBackup } from '../core/formats/jsonFile';
 import { best } from '../core/numbers';
 import type { Folder, FolderFile } from '../types/services';
@@ -36,16 +36,17 @@ export function createExportFolder(folder: Folder) {
 
     /** Never takes another file's name. */
     async writeExport(stem: string, extension: string, text: string) {
-      const taken = new Set((await folder.list()).map(({ name }) => name));
-      let name = `${stem}.${extension}`;
-      for (let copy = 2; taken.has(name); copy++) name = `${stem}-${copy}.${extension}`;
+      const files = await folder.list();
+      const name = freeName(`${stem}.${extension}`, (tried) =>
+        files.some((file) => file.name === tried),
+      );
       await writeChecked(folder, name, text);
       return name;
     },
 
     async nextBackupName(now: Date) {
       const number = Math.max(0, ...(await listBackups()).map(numberOf)) + 1;
-      return `dayperch-backup-${toDateKey(now)}-${toTimeKey(now).replace(':', '')}-no${number}.json`;
+      return `dayperch-backup-${fileTime(now)}-no${number}.json`;
     },
 
     writeBackup: (name: string, text: string) => writeChecked(folder, name, text),

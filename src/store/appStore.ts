@@ -4,6 +4,7 @@ import { rangeOfWindow, runOf } from '../core/target/windows';
 import { createLogbook } from '../storage/logbook';
 import type { DateKey, MonthKey, Settings } from '../types/model';
 import type { Services } from '../types/services';
+import { createAutoBackupActions } from './autoBackupActions';
 import { createEntryActions } from './entryActions';
 import { createFillActions } from './fillActions';
 import { createReminders } from './reminders';
@@ -43,7 +44,10 @@ export function createAppStore(services: Services) {
     markDays: entryActions.markDays,
   });
 
+  const autoBackup = createAutoBackupActions(state, logbook, services.backupPlace);
+
   const actions = {
+    ...autoBackup,
     ...entryActions,
     ...createFillActions(state, steps, entryActions),
     ...steps.actions,
@@ -66,7 +70,7 @@ export function createAppStore(services: Services) {
       await reminders.refresh();
     },
 
-    leaveForeground: logbook.secure,
+    leaveForeground: () => logbook.secure().then(autoBackup.runAutoBackup),
   };
 
   void logbook.start((settings) => firstMonths(settings, state.getState().today));

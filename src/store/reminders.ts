@@ -91,7 +91,11 @@ export function createReminders({ state, notifier, logbook, markDays }: Parts) {
     },
 
     actions: {
+      offerReminder: () =>
+        state.setState(({ settings }) => ({ reminderOffered: !settings.reminderEnabled })),
+      declineReminder: () => state.setState({ reminderOffered: false }),
       async enableReminder() {
+        state.setState({ reminderOffered: false });
         if (!(await notifier.requestPermission().catch(() => false))) return refuse();
         state.setState({ permissionDenied: false });
         void logbook.changeSettings({ reminderEnabled: true });

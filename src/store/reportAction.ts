@@ -2,8 +2,7 @@ import { describeUnknown } from '../core/day';
 import { fileStem } from '../core/fileNames';
 import { Refusal, refuse } from '../core/refusal';
 import { paperFor } from '../core/report/page';
-import { writeReport, type ReportOptions } from '../core/report/report';
-import { unknownMonthIn } from '../core/summary';
+import { monthMissingFromReport, writeReport, type ReportOptions } from '../core/report/report';
 import type { Logbook } from '../storage/logbook';
 import { pause } from '../storage/queue';
 import { areSettingsUnreadable } from '../storage/snapshot';
@@ -16,7 +15,7 @@ export const createReportAction =
   async (options: ReportOptions, onProgress: (share: number) => void) => {
     await logbook.catchUp();
     const source = state.getState();
-    const unknown = unknownMonthIn(source, options.range);
+    const unknown = monthMissingFromReport(source, options.range);
     if (unknown || areSettingsUnreadable(source)) {
       throw new Refusal(
         unknown ? describeUnknown(source, unknown) : "Couldn't read your settings",

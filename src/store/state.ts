@@ -20,6 +20,8 @@ export interface AppState extends Snapshot {
   /** The days under a Quick fill drag that has not ended. */
   fillPreview: { dates: readonly DateKey[]; mode: FillMode } | null;
   permissionDenied: boolean;
+  /** A restored backup had the reminder on. */
+  reminderOffered: boolean;
   /** The last reminder that the user opened. A new object for each tap. */
   openedReminder: { day: DateKey } | null;
 }
@@ -41,6 +43,7 @@ export const createState = (): StateStore =>
     canStepBack: false,
     fillPreview: null,
     permissionDenied: false,
+    reminderOffered: false,
     openedReminder: null,
   }));
 

@@ -2,18 +2,18 @@ import { sampleEntries } from '../../dev/sampleData';
 import { entry } from '../../test/entries';
 import {
   afterRestart,
-  finish,
   launchStore,
   outcomeOf,
+  parse,
   phoneWith,
+  planFor,
   runStore,
   settle,
 } from '../../test/runStore';
 import { toJson } from '../core/formats/jsonFile';
 import { byteLength } from '../core/json';
 import { allEntries } from '../core/log';
-import { planImport } from '../core/transfer/importPlan';
-import { checkImportSize, readImport } from '../core/transfer/readImport';
+import { checkImportSize } from '../core/transfer/readImport';
 
 const OLD = [
   entry('2019-05-01', 'WFO', 'Old'),
@@ -33,11 +33,11 @@ async function oldApp(settings?) {
 describe('export', () => {
   test('covers every month, carries the settings, and never overwrites a file', async () => {
     const { phone, app } = await oldApp({ themeMode: 'dark' });
-    const whole = await outcomeOf(app.exportFile(FULL_BACKUP));
+    const whole = await outcomeOf(app.exportAndShare(FULL_BACKUP));
     const part = await outcomeOf(
-      app.exportFile({ ...FULL_BACKUP, range: { start: '2027-02-01', end: '2027-02-01' } }),
+      app.exportAndShare({ ...FULL_BACKUP, range: { start: '2027-02-01', end: '2027-02-01' } }),
     );
-    const again = await outcomeOf(app.exportFile(FULL_BACKUP));
+    const again = await outcomeOf(app.exportAndShare(FULL_BACKUP));
     expect([whole, again]).toEqual(['dayperch-2027-03-18.json', 'dayperch-2027-03-18-2.json']);
     expect(JSON.parse(phone.fileText(whole))).toMatchObject({
       app: 'work-mode-tracker',
@@ -50,21 +50,25 @@ describe('export', () => {
 
   test('waits for the months that are still loading', async () => {
     const phone = phoneWith(OLD);
-    const name = await outcomeOf(launchStore(phone).exportFile(FULL_BACKUP));
+    const name = await outcomeOf(launchStore(phone).exportAndShare(FULL_BACKUP));
     expect(JSON.parse(phone.fileText(name)).entries).toEqual(OLD);
   });
 
   test('keeps the cause of its failure', async () => {
     const { phone, app } = await oldApp();
     phone.fail(/writeFile/);
-    expect((await outcomeOf(app.exportFile(FULL_BACKUP))).cause.message).toBe('writeFile failed');
+    expect((await outcomeOf(app.exportAndShare(FULL_BACKUP))).cause.message).toBe(
+      'writeFile failed',
+    );
   });
 
   test('and import stop when a month cannot be read', async () => {
     const phone = phoneWith(OLD);
     phone.fail(/getItem entries:2019/);
     const app = await runStore(phone);
-    expect((await outcomeOf(app.exportFile(FULL_BACKUP))).message).toBe("Couldn't read May 2019");
+    expect((await outcomeOf(app.exportAndShare(FULL_BACKUP))).message).toBe(
+      "Couldn't read May 2019",
+    );
     expect((await app.importText(FILE, 'replace')).message).toBe("Couldn't read May 2019");
     expect(phone.callsTo(WRITE)).toEqual([]);
   });
@@ -134,10 +138,9 @@ test('a damaged month is set aside before an import writes over it', async () =>
 
 describe('what the app let the user store comes back from its export:', () => {
   async function expectRoundTrip(phone, app) {
-    const file = phone.fileText(await outcomeOf(app.exportFile(FULL_BACKUP)));
+    const file = phone.fileText(await outcomeOf(app.exportAndShare(FULL_BACKUP)));
     checkImportSize(byteLength(file));
-    const parsed = finish(readImport(file, {}));
-    const { to, tooLarge } = finish(planImport({}, parsed, 'merge', ''));
+    const { to, tooLarge } = planFor([], parse(file));
     expect([tooLarge, allEntries(to)]).toEqual([false, app.entries()]);
   }
 
@@ -197,7 +200,7 @@ describe('Delete all', () => {
     [true, []],
   ])('leaves only the settings and, with the tick %s, %j', async (exportsToo, left) => {
     const { phone, app: first } = await oldApp();
-    await outcomeOf(first.exportFile(FULL_BACKUP));
+    await outcomeOf(first.exportAndShare(FULL_BACKUP));
     await first.importText(FILE);
     phone.folders.exports.set('half.json.tmp', { bytes: [] });
     phone.records.set('damaged:entries:2018-01:1', '?').set('entries:2018-02', '?');

@@ -1,14 +1,15 @@
 import { fileStem } from '../core/fileNames';
 import { toCsv } from '../core/formats/csvFile';
 import { toJson } from '../core/formats/jsonFile';
+import { forExport } from '../core/formats/settingsRecord';
 import { allEntries, entriesWithin } from '../core/log';
 import { Refusal, refuse, SAVE_FAILED, UPDATE_NEEDED } from '../core/refusal';
+import { textOfFile } from '../core/transfer/readImport';
 import type { Logbook } from '../storage/logbook';
 import { createQueue, pause } from '../storage/queue';
 import { describeUnreadable } from '../storage/snapshot';
-import type { Settings } from '../types/model';
 import type { Services } from '../types/services';
-import type { ExportOptions, ImportPlan } from '../types/transfer';
+import type { ExportOptions, ImportPlan, ImportSource } from '../types/transfer';
 import type { StateStore } from './state';
 
 /** Export, import and Delete all. They run one at a time, and reject with a `Refusal`. */
@@ -39,20 +40,16 @@ export function createTransferActions(
     const text =
       format === 'csv'
         ? toCsv(entries, includeNotes)
-        : toJson(entries, now.toISOString(), range ? undefined : settings);
+        : toJson(entries, now.toISOString(), range ? undefined : forExport(settings));
     return exportFolder
       .writeExport(fileStem(current, range), format, text)
       .catch(refuse(SAVE_FAILED, 'The file could not be written.'));
   }
 
-  async function applyImport(
-    plan: ImportPlan,
-    settings: Partial<Settings> | undefined,
-    onProgress: (share: number) => void,
-  ) {
+  async function applyImport(plan: ImportPlan, onProgress: (share: number) => void) {
     await wholeState();
     await logbook
-      .rewrite({ ...plan, settings, onProgress })
+      .rewrite({ ...plan, onProgress })
       .catch(refuse(SAVE_FAILED, 'Nothing was imported, and your days are as they were.'));
   }
 
@@ -64,6 +61,27 @@ export function createTransferActions(
       .catch(refuse("Couldn't delete everything, try again"));
   }
 
+  /** Undefined when the user cancels. */
+  async function pickImport(): Promise<ImportSource | undefined> {
+    const file = await files.pick();
+    return file
+      ? { name: file.name, text: await textOfFile(file).finally(file.release) }
+      : undefined;
+  }
+
+  const shareFile = (name: string) =>
+    files.share(name).catch(refuse("Couldn't share the file", 'It is still saved in the app.'));
+
+  /** `onSaved` hears the file's name before the share sheet opens. */
+  async function exportAndShare(options: ExportOptions, onSaved?: (name: string) => void) {
+    const name = await enqueue(() => exportFile(options));
+    onSaved?.(name);
+    await shareFile(name);
+    if (options.format === 'json' && !options.range)
+      void logbook.changeSettings({ lastShared: state.getState().today });
+    return name;
+  }
+
   const queued =
     <Args extends unknown[], Result>(job: (...args: Args) => Promise<Result>) =>
     (...args: Args) =>
@@ -73,9 +91,10 @@ export function createTransferActions(
     listFiles: exportFolder.list,
     deleteFile: (name: string) =>
       files.exports.remove(name).catch(refuse("Couldn't delete the file")),
-    shareFile: (name: string) =>
-      files.share(name).catch(refuse("Couldn't share the file", 'It is still saved in the app.')),
-    exportFile: queued(exportFile),
+    shareFile,
+    pickImport,
+    exportAndShare,
+    backUpNow: () => exportAndShare({ format: 'json', includeNotes: true }),
     applyImport: queued(applyImport),
     deleteAll: queued(deleteAll),
   };

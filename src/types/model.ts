@@ -68,6 +68,14 @@ export interface Allowance {
   renews: string;
 }
 
+export interface AutoBackup {
+  enabled: boolean;
+  folder: string;
+  /** The only files that it may remove: those that it wrote, oldest first. */
+  files: readonly { id: string; date: DateKey; days: number }[];
+  failed?: boolean;
+}
+
 /** The settings that keep their earlier values, so that a change leaves the past alone. */
 export type DatedRule = 'workdays' | 'officeTarget' | 'holidayRegion';
 
@@ -105,6 +113,11 @@ export interface Settings {
   ownerName?: string;
   /** Summary's last custom range. */
   customRange?: DateRange;
+  autoBackup?: AutoBackup;
+  /** When a full backup last went to the share sheet, which does not say whether it was sent. */
+  lastShared?: DateKey;
+  /** The day on which Calendar's advice to back up was last put off. */
+  backupAdvice?: DateKey | 'off';
   onboardingDone: boolean;
   schemaVersion: number;
 }

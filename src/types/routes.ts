@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Allowance, DateKey, DateRange, DayFilter, MonthKey } from './model';
-import type { ImportDetails } from './transfer';
+import type { ImportDetails, ImportSource } from './transfer';
 
 export type TabRoutes = {
   /** `month` asks the calendar to go there. */
@@ -23,7 +23,8 @@ export type StackRoutes = {
   Allowance: { allowance: Allowance; index: number };
   Report: { range: DateRange };
   Export: undefined;
-  Import: undefined;
+  /** With a source, it restores a backup from onboarding. */
+  Import: { source: ImportSource } | undefined;
   ImportDetails: ImportDetails;
   About: undefined;
 };

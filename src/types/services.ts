@@ -55,6 +55,20 @@ export interface Folder {
   remove(name: string): Promise<void>;
 }
 
+/** Where automatic backups go. Folders and files are known by ids that outlast a restart. */
+export interface BackupPlace {
+  /** False where the folder is the app's own, and the phone's backup carries it. */
+  isChosenByUser: boolean;
+  /** Resolves to null when the user cancels. */
+  choose(): Promise<string | null>;
+  /** Makes a new file, and never takes another's place. */
+  create(folder: string, name: string): Promise<string>;
+  write(file: string, text: string): Promise<void>;
+  read(file: string): Promise<Uint8Array>;
+  /** Does nothing if it is gone already. */
+  remove(file: string): Promise<void>;
+}
+
 /** The app's folders, and the ways in and out of the app. */
 export interface Files {
   /** Exports and backups, which the user can list, share and delete. */
@@ -105,6 +119,7 @@ export interface Services {
   storage: KeyValueStorage;
   notifier: Notifier;
   files: Files;
+  backupPlace: BackupPlace;
   printer: Printer;
   device: Device;
   DateTimeInput: ComponentType<DateTimeInputProps>;

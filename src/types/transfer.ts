@@ -10,17 +10,29 @@ export interface ExportOptions {
   includeNotes: boolean;
 }
 
+export interface ImportSource {
+  name: string;
+  text: string;
+  /** One of the app's own backups, which may hold no days. */
+  isBackup?: boolean;
+}
+
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-/** Positions in a CSV row. */
-export type Columns = Partial<Record<'date' | 'status' | 'note', number>>;
+/** A status stands for a column of ticks for it, and `tick` for one whose heading is the word to match. */
+export type Role = 'date' | 'endDate' | 'status' | 'note' | 'tick' | Status | 'ignore';
 
-/** What the user has settled about a file that does not settle it itself. */
+/** What the user has said about a file. Each outranks what the file suggests. */
 export interface ImportChoices {
+  /** One for each column. */
+  roles?: readonly Role[];
   dateOrder?: DateOrder;
+  /** For dates without one. */
+  year?: number;
+  /** For rows without one. */
+  status?: Status;
   /** By `UnknownWord.key`. */
   words?: ReadonlyMap<string, Status | undefined>;
-  columns?: Columns;
 }
 
 export interface ImportRow {
@@ -47,25 +59,40 @@ export interface UnknownWord {
   rows: number;
 }
 
-/** What a file holds, read under the user's choices. */
+export interface Column {
+  name: string;
+  /** Its first text, or empty if it has none. */
+  example: string;
+  role: Role;
+}
+
+/** What a file holds, read under the user's choices. Each line is in `rows`, `headings` or `skipped`. */
 export interface ParsedImport {
   format: ExportOptions['format'];
   rows: ImportRow[];
+  headings: { line: number; text: string }[];
   skippedCount: number;
   /** The first of the skipped rows. */
   skipped: SkippedRow[];
+  /** Whether a skipped row may have meant this date. */
+  wasSkipped(date: DateKey): boolean;
   notesShortened: number;
   unknownWords: UnknownWord[];
-  /** Why nothing can be imported. */
+  /** Why nothing can be imported, where no answer would help. */
   problem?: string;
+  columns?: Column[];
   /** A date that was spelled another way, and what it became. */
   dateExample?: { text: string; date: DateKey };
-  /** A date that can be read in two ways. */
-  dateQuestion?: { text: string } & Record<DateOrder, DateKey>;
-  columnQuestion?: { names: string[]; columns: Columns };
+  /** A date whose day and month are both numbers, and the order in use, if any. */
+  order?: { text: string; value: DateOrder | undefined };
+  /** A date that has no year. */
+  yearless?: string;
+  rowsWithoutStatus: number;
+  rangesFilled?: number;
   /** The first line whose quoted text takes in lines that look like rows. */
   suspectQuoteLine?: number;
   settings?: Partial<Settings>;
+  hadReminder?: boolean;
 }
 
 export type ImportMode = 'merge' | 'replace';
@@ -78,12 +105,16 @@ export interface Conflict {
 export interface ImportPlan {
   from: Log;
   to: Log;
+  /** Set where they would change anything. */
+  settings?: Partial<Settings>;
   conflicts: Conflict[];
+  /** Days that Replace all keeps, because their rows were only skipped. */
+  daysSpared: number;
   daysRemoved: number;
   notesLost: number;
   keepsBackup: boolean;
   tooLarge: boolean;
 }
 
-export type ImportDetails = Pick<ParsedImport, 'format' | 'skipped' | 'skippedCount'> &
+export type ImportDetails = Pick<ParsedImport, 'format' | 'headings' | 'skipped' | 'skippedCount'> &
   Pick<ImportPlan, 'conflicts'>;

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_SETTINGS, sampleEntries } from '../../dev/sampleData';
 import { donutArcs } from '../../src/core/donut';
 import { toJson } from '../../src/core/formats/jsonFile';
-import { entry } from '../entries';
+import { entry, MARCH } from '../entries';
+import { createPhone } from '../fakePhone';
 import { outcomeOf, phoneWith, runStore } from '../runStore';
 import {
   button,
@@ -122,4 +124,68 @@ test('the workday toggles and Sunday first change what is counted', async () => 
   await press('This week');
   expect(screen.getByText('14 – 20 March 2027')).toBeVisible();
   expect(screen.getByTestId('unmarked')).toHaveTextContent(/2 weekdays/);
+});
+
+test('Restore brings a backup’s days and settings back, even an empty app’s', async () => {
+  const phone = await runApp(phoneWith());
+  await paste(toJson([PLAIN], '', { themeMode: 'dark' }));
+  await press('Confirm');
+  await press('Done');
+  expect(stored(phone, 'settings').themeMode).toBe('dark');
+  await tap('open-import');
+  await press('Restore');
+  await press('Confirm');
+  expect([
+    stored(phone, 'entries:2027-03'),
+    stored(phone, 'settings').themeMode,
+    phone.fileNames().length,
+  ]).toEqual([{}, 'system', 2]);
+});
+
+const picked = (text) => ({ name: 'file', bytes: async () => Buffer.from(text), release() {} });
+
+test('a new phone restores from onboarding, lands on the calendar, and is offered its reminder', async () => {
+  const phone = await runApp(createPhone());
+  phone.picked = picked(toJson(MARCH, '', { ...SAMPLE_SETTINGS, reminderEnabled: true }));
+  await tap('restore-backup');
+  await press('Confirm');
+  expect(markedDays()).toHaveLength(MARCH.length);
+  await press('Enable');
+  expect(stored(phone, 'settings')).toMatchObject({
+    ...SAMPLE_SETTINGS,
+    onboardingDone: true,
+    reminderEnabled: true,
+  });
+});
+
+test('a refusal stays on its tab, and answers outlast going back', async () => {
+  const phone = await runApp(phoneWith());
+  await paste('Date,Place,Team\n2027-03-01,Remote,Sales');
+  expect(screen.getByText('Column left out: “Team”.')).toBeVisible();
+  expect(screen.queryByText("This file can't be read")).toBeNull();
+  for (const name of ['Use suggestions', 'Team: Ignore', 'Note', 'Back', 'Files'])
+    await press(name);
+  phone.picked = picked('%PDF-1.7');
+  await press('Choose file');
+  expect(screen.getByText(/It is a PDF/)).toBeVisible();
+  await press('Paste text');
+  expect(screen.queryByText(/It is a PDF/)).toBeNull();
+  await press('Preview');
+  expect(screen.getByTestId('import-counts')).toHaveTextContent(/WFH 1/);
+  await press('Confirm');
+  expect(stored(phone, 'entries:2027-03')['2027-03-01']).toMatchObject({
+    status: 'WFH',
+    note: 'Sales',
+  });
+});
+
+test('Calendar suggests a backup, which takes one tap', async () => {
+  const phone = await runApp(phoneWith(sampleEntries('2027-03-18', 40)));
+  await press('Back up now');
+  expect([phone.shared, screen.queryByTestId('advice')]).toEqual([
+    ['dayperch-2027-03-18.json'],
+    null,
+  ]);
+  await tap('tab-settings');
+  expect(screen.getByText('Last shared: 18 March 2027')).toBeVisible();
 });

@@ -11,6 +11,7 @@ interface Props {
   hue?: 'accent' | 'danger';
   icon?: IconName;
   disabled?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -3,6 +3,7 @@ import { FlatList, View, type FlatListProps } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
+import { Text } from '../basics/Text';
 import { SCROLL_EVENT_MS, useScrollDivider } from './useScrollDivider';
 
 interface Props<Item> extends FlatListProps<Item> {
@@ -37,17 +38,29 @@ export function CardList<Item>({ startsOver, ...props }: Props<Item>) {
   );
 }
 
+interface SliceProps extends PropsWithChildren {
+  first: boolean;
+  last: boolean;
+  title?: string | false;
+}
+
 /** One row's share of a card, since a list cannot draw a card around several. */
-export function CardSlice({
-  first,
-  last,
-  children,
-}: PropsWithChildren<Record<'first' | 'last', boolean>>) {
+export function CardSlice({ first, last, title, children }: SliceProps) {
   const styles = useStyles();
-  return <View style={[styles.slice, first && styles.first, last && styles.last]}>{children}</View>;
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      {title && (
+        <Text role="heading" variant="cardTitle" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  title: { marginTop: SPACE.sm },
   slice: { paddingHorizontal: SPACE.lg, backgroundColor: colors.card },
   first: {
     paddingTop: SPACE.xs,

@@ -124,6 +124,14 @@ const IS_VALID: Record<keyof Settings, Check> = {
   ownerName: textUpTo(MAX_NAME_LENGTH),
   customRange: (range) =>
     shape({ start: isDate, end: isDate })(range) && !rangeError(range as DateRange),
+  autoBackup: shape({
+    enabled: isBoolean,
+    folder: textLike(/./),
+    files: listOf(shape({ id: textLike(/./), date: isDate, days: wholeNumber(0, Infinity) })),
+    failed: optional(isBoolean),
+  }),
+  lastShared: isDate,
+  backupAdvice: (value) => value === 'off' || isDate(value),
   onboardingDone: isBoolean,
   schemaVersion: oneOf(SCHEMA_VERSION),
 };
@@ -156,6 +164,8 @@ export const changedFromDefault = (settings: Settings): Partial<Settings> =>
 /** A reminder needs this phone's permission, and the others belong to this install. */
 const NEVER_IMPORTED: readonly string[] = [
   'reminderEnabled',
+  'autoBackup',
+  'lastShared',
   'onboardingDone',
   'schemaVersion',
 ] satisfies (keyof Settings)[];
@@ -171,3 +181,6 @@ export function portableSettings(source: unknown, version: number): Partial<Sett
     fields.filter((field) => field in valid || wasOff(field)).map((field) => [field, valid[field]]),
   );
 }
+
+/** Where this phone keeps its backups is no one else's business. */
+export const forExport = ({ autoBackup, lastShared, ...settings }: Settings): Settings => settings;

@@ -3,12 +3,13 @@ import { STATUS_INFO, STATUSES } from '../../constants/statuses';
 import type { DateRange } from '../../types/model';
 import type { Paper } from '../../types/services';
 import type { Work } from '../../types/transfer';
-import { allowancesOn } from '../allowances';
+import { allowancesOn, allowanceYear } from '../allowances';
 import { cutRange, startsMonth } from '../breakdown';
 import { daysIn, type DaySource } from '../day';
 import { describeTableYears, lacksHolidays } from '../holidays/holidays';
-import { summarize, type Summary } from '../summary';
+import { summarize, unknownMonthIn, type Summary } from '../summary';
 import { targetCardFor } from '../target/card';
+import { standingIn } from '../target/standing';
 import {
   capitalize,
   counted,
@@ -104,7 +105,17 @@ function dayTable(source: DaySource, part: DateRange, { everyDay, notes }: Repor
     : [];
 }
 
-/** Every month of the range must be in memory. */
+/** The target and the allowances reach beyond the period. */
+export function monthMissingFromReport(source: DaySource, range: DateRange) {
+  const standing = standingIn(source, range);
+  if (standing?.kind === 'unknown') return standing.month;
+  const years = (source.settings.allowances ?? []).map((allowance) =>
+    allowanceYear(allowance, range.end),
+  );
+  return [range, ...years].map((days) => unknownMonthIn(source, days)).find(Boolean);
+}
+
+/** No month may be missing. */
 export function* writeReport(
   source: DaySource,
   options: ReportOptions,

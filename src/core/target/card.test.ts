@@ -191,3 +191,34 @@ test.each([
     expect(targetCardFor(source, monthsFrom('2027-03')).headline).toBe(headline);
   },
 );
+
+test('editing a rolling target wipes no shortfall', () => {
+  const earlier = { officeTarget: [{ until: '2027-03-21', value: BEST_8 }] };
+  expect(
+    cardOn(
+      '2027-03-22',
+      { ...BEST_8, otherIsOffice: true },
+      weeksOf('2027-01-04', [...RUN, 0, 1, 4]),
+      { earlier },
+    ),
+  ).toMatchObject({ headline: '2 more office days', notes: [] });
+});
+
+test('a shortfall that no day can close says so', () => {
+  expect(
+    cardOn('2027-03-22', { ...BEST_8, carryOver: false }, weeksOf('2027-01-04', Array(11).fill(2))),
+  ).toMatchObject({
+    headline: '8 office days short',
+    detail: "0 of 3 · earlier weeks can't be made up",
+  });
+});
+
+test('a target that has yet to begin says when, or what it will need', () => {
+  const earlier = { officeTarget: [{ until: '2027-04-04', value: null }] };
+  expect(cardOn('2027-03-18', THREE_A_WEEK, MARCH, { earlier }).detail).toBe(
+    'Counting from 5 April 2027',
+  );
+  expect(cardOn('2027-03-02', { ...THREE_A_WEEK, start: '2027-03-03' }, []).headline).toBe(
+    '10 office days needed',
+  );
+});

@@ -68,9 +68,9 @@ function describeShort(short: readonly TargetWindow[], today: DateKey): string {
 }
 
 function describeVerdict(verdict: Verdict): Omit<TargetCardText, 'caption'> {
-  const { outcome, window, gap, done, planned, daysLeft, unmarked, ended } = verdict;
+  const { outcome, window, gap, done, planned, daysLeft, unmarked, ended, reachable } = verdict;
   const rolling = window.target.window === 'rolling';
-  const needed = rolling ? done + gap : verdict.needed;
+  const needed = rolling && reachable ? done + gap : verdict.needed;
   const bar = dayBar(needed, done, planned);
   const progress = dotted(`${done} of ${needed}`, gap > 0 && planned > 0 && `${planned} planned`);
   const left =
@@ -79,7 +79,7 @@ function describeVerdict(verdict: Verdict): Omit<TargetCardText, 'caption'> {
       : `${daysLeft < gap ? 'only ' : ''}${counted(daysLeft, 'day')} left`;
   const detail = dotted(
     progress,
-    !ended && left,
+    !ended && (reachable ? left : "earlier weeks can't be made up"),
     unmarked > 0 && `${counted(unmarked, 'past day')} unmarked`,
   );
 

@@ -1,27 +1,37 @@
 // A rolling target: the best weeks of a run must add up. Surpluses are in hundredths of a day.
 import type { DateKey, DateRange, OfficeTarget } from '../../types/model';
-import { shiftDate } from '../dates';
+import { isWithin, shiftDate } from '../dates';
 import { daysIn, type DaySource } from '../day';
 import { sumOf } from '../numbers';
 import { askedOf, countDays } from './count';
-import { runLength, runOf, type TargetWindow } from './windows';
+import { hasWeeks, runLength, runOf, windowsOver, type TargetWindow } from './windows';
 
 const DAY = 100;
 
-type Week = ReturnType<typeof countDays>;
+type Week = ReturnType<typeof countDays> & { target: OfficeTarget };
 
+/** A week from before a change of target is asked what its own target asked, so an edit wipes no shortfall. */
 function weeksIn(source: DaySource, window: TargetWindow, range: DateRange): Week[] {
   const days = daysIn(source, range);
-  return Array.from({ length: days.length / 7 }, (_, week) =>
-    countDays(days.slice(week * 7, week * 7 + 7), window, source.today),
-  );
+  const earlier =
+    range.start < window.applies.start
+      ? windowsOver(source, range).filter(({ target }) => hasWeeks(target))
+      : [];
+  return Array.from({ length: days.length / 7 }, (_, index) => {
+    const week = days.slice(index * 7, index * 7 + 7);
+    const own =
+      earlier.findLast(({ applies }) => week.every(({ date }) => isWithin(date, applies))) ??
+      window;
+    return { ...countDays(week, own, source.today), target: own.target };
+  });
 }
 
-/** A week that the target does not wholly cover is taken to have met it exactly. */
+/** A week that no weekly target wholly covers is taken to have met it exactly. */
 function surplusOf(target: OfficeTarget, week: Week, officeTime = week.done * DAY): number {
   if (week.cut) return 0;
   const surplus =
-    officeTime - (target.unit === 'percent' ? askedOf(target, week).times : week.needed * DAY);
+    officeTime -
+    (week.target.unit === 'percent' ? askedOf(week.target, week).times : week.needed * DAY);
   return target.carryOver === false ? Math.min(0, surplus) : surplus;
 }
 

@@ -1,7 +1,7 @@
 // Which windows the target's card shows for a period.
 import type { DateKey, DateRange, MonthKey, OfficeTarget } from '../../types/model';
-import { ruleOn } from '../datedRules';
-import { isWithin, middleOf } from '../dates';
+import { spansOf } from '../datedRules';
+import { isWithin, laterOf, middleOf } from '../dates';
 import type { DaySource } from '../day';
 import { firstShortWeek } from './rolling';
 import { judgeWindow, unknownMonthFor, type Verdict } from './verdict';
@@ -26,10 +26,16 @@ export function standingIn(source: DaySource, period: DateRange): Standing | und
   const current = holdsToday ? windowOn(today) : undefined;
   const single =
     current ?? (own.length > 1 ? undefined : (own[0] ?? windowOn(middleOf(period)) ?? all.at(-1)));
-  const target = (single ?? own.at(-1))?.target ?? ruleOn(settings, 'officeTarget', period.end);
-  if (!target || (holdsToday && !ruleOn(settings, 'officeTarget', today))) return undefined;
+  const spans = spansOf(settings, 'officeTarget').filter(({ value }) => value);
+  const next = spans.find(({ end }) => end >= (holdsToday ? today : period.start));
+  const target = (single ?? own.at(-1))?.target ?? next?.value;
+  if (!target || !next || (!holdsToday && next.start > period.end)) return undefined;
   if (all.length === 0)
-    return { target, kind: 'notStarted', start: target.start ?? automaticStart(source) };
+    return {
+      target,
+      kind: 'notStarted',
+      start: laterOf(next.start, target.start ?? automaticStart(source)),
+    };
 
   const unknownAmong = (windows: TargetWindow[]) =>
     windows.map((window) => unknownMonthFor(source, window)).find(Boolean);
@@ -37,7 +43,7 @@ export function standingIn(source: DaySource, period: DateRange): Standing | und
   const shown = single ? [single] : own;
   const month = unknownAmong(shown);
   if (month) return { target, kind: 'unknown', month };
-  if (shown.every(({ start }) => start > today))
+  if (shown.every(({ start, applies }) => laterOf(start, applies.start) > today))
     return { target, kind: 'ahead', verdicts: shown.map(judge) };
   if (!single)
     return { target, kind: period.start > today ? 'ahead' : 'tally', verdicts: own.map(judge) };

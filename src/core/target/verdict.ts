@@ -1,4 +1,4 @@
-import { earlierOf, overlapOf } from '../dates';
+import { earlierOf } from '../dates';
 import type { DaySource } from '../day';
 import { unknownMonthIn } from '../summary';
 import { countWindow } from './count';
@@ -8,10 +8,8 @@ import { runOf, type TargetWindow } from './windows';
 type Outcome = 'nothingNeeded' | 'met' | 'onTrack' | 'open' | 'short' | 'partWay';
 
 /** A month that this window's verdict needs and memory lacks. */
-export function unknownMonthFor(source: DaySource, window: TargetWindow) {
-  const days = overlapOf(runOf(window.target, window), window.applies);
-  return window.unknown ?? (days && unknownMonthIn(source, days));
-}
+export const unknownMonthFor = (source: DaySource, window: TargetWindow) =>
+  window.unknown ?? unknownMonthIn(source, runOf(window.target, window));
 
 export function judgeWindow(source: DaySource, window: TargetWindow) {
   const count = countWindow(source, window);
@@ -19,17 +17,25 @@ export function judgeWindow(source: DaySource, window: TargetWindow) {
   const run = window.target.window === 'rolling' ? judgeRun(source, window) : undefined;
   const gap = run?.gap ?? Math.max(0, needed - done);
   const ended = earlierOf(window.end, window.applies.end) < source.today;
-  const closable = gap <= daysLeft && run?.reachable !== false;
+  const reachable = run?.reachable ?? true;
 
   function outcomeOf(): Outcome {
     if (!run && needed + done === 0) return 'nothingNeeded';
     if (gap === 0) return 'met';
-    if (closable) return planned >= gap ? 'onTrack' : 'open';
+    if (reachable && gap <= daysLeft) return planned >= gap ? 'onTrack' : 'open';
     if (cut) return 'partWay';
     return ended || run ? 'short' : 'open';
   }
 
-  return { ...count, window, gap, ended, outcome: outcomeOf(), assumes: run?.assumes === true };
+  return {
+    ...count,
+    window,
+    gap,
+    ended,
+    reachable,
+    outcome: outcomeOf(),
+    assumes: run?.assumes === true,
+  };
 }
 
 export type Verdict = ReturnType<typeof judgeWindow>;

@@ -24,7 +24,7 @@ function closingQuote(text: string, open: number): number {
   return quote;
 }
 
-function countBreaks(text: string): number {
+export function countBreaks(text: string): number {
   let count = 0;
   for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count += 1;
   return count;
@@ -57,7 +57,10 @@ export function* csvRows(text: string, { separator, openColumn }: CsvDialect): G
     if (text[start] === '"' && row.cells.length < MOST_COLUMNS) {
       const close = closingQuote(text, start);
       const inside = text.slice(start + 1, Math.max(close, start));
-      const after = find(row.cells.length === openColumn ? notPadding : notSpace, close + 1);
+      const after = find(
+        row.cells.length === openColumn && inside ? notPadding : notSpace,
+        close + 1,
+      );
       if (
         close >= 0 &&
         (after === text.length || text[after] === separator || text[after] === '\n')
@@ -70,7 +73,9 @@ export function* csvRows(text: string, { separator, openColumn }: CsvDialect): G
       if (close < 0 || inside.includes('\n')) row.unclosedQuote = true;
       else plainFrom = close;
     }
-    const takesRest = row.cells.length === openColumn || row.cells.length >= MOST_COLUMNS;
+    const takesRest =
+      (row.cells.length === openColumn && text[start] !== separator) ||
+      row.cells.length >= MOST_COLUMNS;
     at = find(takesRest ? lineEnd : cellEnd, plainFrom);
     let end = at;
     while (end > start && (text[end - 1] === separator || text[end - 1] === ' ')) end -= 1;

@@ -1,20 +1,20 @@
 import { sampleEntries } from '../../../dev/sampleData';
-import { days } from '../../../test/entries';
-import { finish } from '../../../test/runStore';
-import { allEntries, toLog } from '../log';
-import { describePlan, planImport } from './importPlan';
-import { readImport } from './readImport';
+import { days, entry } from '../../../test/entries';
+import { parse, planFor } from '../../../test/runStore';
+import { toJson } from '../formats/jsonFile';
+import { DEFAULT_SETTINGS } from '../formats/settingsRecord';
+import { allEntries } from '../log';
+import { describeConflict, describePlan } from './importPlan';
 
-const NOW = '2027-03-18T09:00:00.000Z';
-const LOG = toLog(days('2027-03', { WFO: [1, 2, 3] }, { 1: 'First', 3: 'Third' }));
-const plan = (text, mode) => finish(planImport(LOG, finish(readImport(text, {})), mode, NOW));
+const DAYS = days('2027-03', { WFO: [1, 2, 3] }, { 1: 'First', 3: 'Third ' });
+const plan = (text, ...how) => planFor(DAYS, parse(text), ...how);
 
 test('a CSV without a note column keeps existing notes and createdAt', () => {
   const { to, notesLost } = plan('date,status\n2027-03-01,WFH', 'merge');
   expect(allEntries(to)[0]).toEqual({
-    ...LOG['2027-03']['2027-03-01'],
+    ...DAYS[0],
     status: 'WFH',
-    updatedAt: NOW,
+    updatedAt: new Date().toISOString(),
   });
   expect(notesLost).toBe(0);
 });
@@ -35,9 +35,32 @@ test('a log that would pass 4 MB is too large', () => {
   const rows = sampleEntries('2027-01-01', 4000).map((row) => ({ ...row, note: '語'.repeat(500) }));
   expect(
     [2400, 2700].map(
-      (count) =>
-        finish(planImport({}, { format: 'csv', rows: rows.slice(0, count) }, 'merge', NOW))
-          .tooLarge,
+      (count) => planFor([], { format: 'csv', rows: rows.slice(0, count) }).tooLarge,
     ),
   ).toEqual([false, true]);
+});
+
+test('notes compare without their outer spaces', () => {
+  expect(plan('2027-03-03,WFO,Third')).toMatchObject({ conflicts: [], notesLost: 0 });
+});
+
+test.each(['2027-03-02,Remote', '02/03/2027,WFO', '2 Mar,WFO', '2027-03-02,WFO,"oops'])(
+  'Replace all keeps the day of the skipped row %s',
+  (row) => {
+    expect(allEntries(plan(`2027-03-01,WFO\n${row}`, 'replace').to)).toEqual(DAYS.slice(0, 2));
+  },
+);
+
+test('a Merge that changes only settings keeps a backup', () => {
+  const keeps = (settings) => plan(toJson(DAYS, '', settings), 'merge', true).keepsBackup;
+  expect([keeps({ themeMode: 'dark' }), keeps(DEFAULT_SETTINGS)]).toEqual([true, false]);
+});
+
+test('a conflict shows where two long notes differ', () => {
+  const [before, after] = ['Leeds', 'York'].map((town) =>
+    entry('2027-03-01', 'WFO', `${'A long day. '.repeat(9)}Met in ${town}`),
+  );
+  expect(describeConflict({ before, after })).toBe(
+    'WFO “…y. Met in Leeds” becomes WFO “…y. Met in York”',
+  );
 });

@@ -1,122 +1,83 @@
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
-import { isRealDate } from '../dates';
-import { unguard } from '../formats/formulaGuard';
-import { readStatusCell } from './csvColumns';
-import {
-  isDateCell,
-  provenOrder,
-  readDateCell,
-  withDoubtfulYear,
-  type SpelledDate,
-} from './csvDates';
-import { findLayout, type CsvLayout } from './csvLayout';
-import { csvRows, type CsvRow } from './csvRows';
-import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
+import type { DaySource } from '../day';
+import { isDateCell } from './csvDates';
+import { collectDays } from './csvDays';
+import { createFieldReader, whyNoDate, type RowFields } from './csvFields';
+import { guessRoles, spillingNote } from './csvRoles';
+import { findTable, rowsOf } from './csvTable';
+import { createRowCollector, ROWS_LISTED, ROWS_PER_STEP, unreadable } from './rowCollector';
+import { suggestStatus } from './statusWords';
 
-interface DatedRow {
-  line: number;
-  text: string;
-  spelled: SpelledDate;
-  word: string;
-  note: string | undefined;
-}
-
-/** Splitting the text takes about this share of the time, and checking the rows the rest. */
+/** Splitting the text is about this much of the work. */
 const SPLITTING = 0.7;
 
-function isHeading({ line, cells }: CsvRow, { header, firstDataLine }: CsvLayout): boolean {
-  if (line < firstDataLine) return !cells.some(isDateCell);
-  // Files that were joined repeat their header.
-  return (
-    header.length > 0 &&
-    header.every((name, column) => name.toLowerCase() === (cells[column] ?? '').toLowerCase())
-  );
-}
-
-/** A note may hold such lines, but more often a stray quote has taken in the rows below it. */
-const holdsRows = (cell: string, separator: string) =>
+/** A stray quote that a later one happens to close takes whole rows into its cell. */
+const holdsRows = (cell: string, separator = ',') =>
   cell.includes('\n') &&
   cell
-    .split('\n', 20)
-    .some(
-      (line, index) =>
-        index > 0 && line.includes(separator) && line.split(separator, 20).some(isDateCell),
-    );
+    .split('\n')
+    .slice(1)
+    .some((line) => {
+      const cells = line.split(separator);
+      return cells.some(isDateCell) && cells.some(suggestStatus);
+    });
 
-function whyNoDate(cell: string): string {
-  if (!cell) return 'It has no date';
-  // Spreadsheets count such numbers from different days, so parsed one would be a guess.
-  if (/^\d{5}$/.test(cell)) return `${cell} is a number; format the column as dates`;
-  return `${quoted(cell)} can't be read as a date such as 2026-03-02`;
-}
-
-export function* readCsv(source: string, choices: ImportChoices): Work<ParsedImport> {
-  const text = source.replace(/\r\n?/g, '\n');
-  const layout = findLayout(text);
-  const columns = choices.columns ?? layout.columns;
-  if (columns.date === undefined) {
-    return unreadable(
-      'csv',
-      'No column of dates was found. Each row needs a date, a comma and a status, such as 2026-03-02,WFO.',
-    );
-  }
-  const columnQuestion =
-    layout.unsure && layout.names.length > 1 ? { names: layout.names, columns } : undefined;
-  if (columns.status === undefined) {
-    return { ...unreadable('csv', 'No status column was found.'), columnQuestion };
-  }
-
-  const { separator } = layout;
-  const openColumn =
-    (columns.note ?? 0) >= (layout.header.length || layout.names.length) - 1
-      ? columns.note
-      : undefined;
+/** Text to rows, a role for each column, rows to days. */
+export function* readCsv(
+  original: string,
+  choices: ImportChoices,
+  source: DaySource,
+): Work<ParsedImport> {
+  const text = original.replace(/\r\n?/g, '\n');
+  const table = findTable(text);
+  const { separator, header } = table;
+  const roles = choices.roles ?? guessRoles(table);
+  const readFields = createFieldReader(roles, header);
   const collector = createRowCollector('csv', choices);
-  const found: Partial<ParsedImport> = { columnQuestion };
-  const dated: DatedRow[] = [];
-  let count = 0;
+  const headings: ParsedImport['headings'] = [];
+  const dated: RowFields[] = [];
+  const examples: string[] = [];
+  const noteExamples = (cells: readonly string[]) =>
+    cells.forEach((cell, column) => (examples[column] ||= cell.trim()));
+  const columns = () =>
+    Array.from({ length: Math.max(roles.length, examples.length) }, (_, column) => ({
+      name: header[column]?.trim() || `Column ${column + 1}`,
+      example: examples[column] ?? '',
+      role: roles[column] ?? 'ignore',
+    }));
 
-  for (const row of csvRows(text, { separator, openColumn })) {
+  if (!roles.includes('date')) {
+    table.sample.forEach(noteExamples);
+    const advice = 'Each row needs a date and a status, such as 2026-03-02,WFO.';
+    return { ...unreadable('csv', `No column of dates was found. ${advice}`), columns: columns() };
+  }
+
+  let suspectQuoteLine: number | undefined;
+  let count = 0;
+  for (const row of rowsOf(text, separator, spillingNote(table, roles))) {
     if (count++ % ROWS_PER_STEP === 0) yield (SPLITTING * row.end) / text.length;
     const { line, cells } = row;
-    if (cells.some((cell) => holdsRows(cell, separator))) found.suspectQuoteLine ??= line;
-    if (cells.length === 0 || isHeading(row, layout)) continue;
-    const cell = cells[columns.date]?.trim() ?? '';
-    const spelled = readDateCell(cell);
-    if (row.unclosedQuote) collector.skip(line, () => 'A quote is opened and never closed');
-    else if (!spelled) collector.skip(line, () => whyNoDate(cell));
-    else if (!isRealDate(spelled.dayFirst)) collector.skipBadDate(line, cell);
-    else {
-      const note = columns.note === undefined ? undefined : cells[columns.note];
-      dated.push({ line, text: cell, spelled, word: cells[columns.status]?.trim() ?? '', note });
+    if (cells.length === 0) continue;
+    if (cells.some((cell) => holdsRows(cell, separator))) suspectQuoteLine ??= line;
+    if (headings.length < ROWS_LISTED && table.isHeading(row)) {
+      headings.push({ line, text: cells.filter(Boolean).join(', ') });
+      continue;
     }
+    noteExamples(cells);
+    const fields = readFields(row);
+    if (fields) dated.push(fields);
+    else collector.skip(line, () => whyNoDate(cells[roles.indexOf('date')]?.trim() ?? ''));
   }
 
-  const proven = provenOrder(dated.filter(({ word }) => word).map(({ spelled }) => spelled));
-  const doubtful = withDoubtfulYear(dated.map((row) => row.text));
-  const order = proven ?? choices.dateOrder;
-  // Empty cells without a header are trailing separators, and must not erase notes.
-  const hasNotes = Boolean(layout.header[columns.note ?? -1]) || dated.some(({ note }) => note);
-  for (const [index, { line, text: cell, spelled, word, note }] of dated.entries()) {
-    if (index % ROWS_PER_STEP === 0) yield SPLITTING + ((1 - SPLITTING) * index) / dated.length;
-    if (doubtful.has(cell)) {
-      collector.skip(line, () => `${quoted(cell)} needs a year of four digits`);
-      continue;
-    }
-    const { dayFirst, monthFirst } = spelled;
-    const ambiguous = dayFirst !== monthFirst;
-    if (ambiguous && !proven) found.dateQuestion ??= { text: cell, dayFirst, monthFirst };
-    if (ambiguous && !order) {
-      collector.skip(line, () => `${quoted(cell)} could have the day or the month first`);
-      continue;
-    }
-    const date = spelled[order ?? 'dayFirst'];
-    if (cell !== date) found.dateExample ??= { text: cell, date };
-    collector.add(
-      { line, date, note: hasNotes ? unguard(note ?? '') : undefined },
-      word,
-      readStatusCell(word),
-    );
-  }
-  return { ...collector.finish(), ...found };
+  // Empty cells without a heading are trailing separators, and must not erase notes.
+  const hasNotes =
+    roles.some((role, column) => role === 'note' && header[column]) ||
+    dated.some(({ note, fault }) => note && !fault);
+  const work = collectDays(dated, { choices, source, collector, hasNotes });
+  let step = work.next();
+  for (; !step.done; step = work.next()) yield SPLITTING + (1 - SPLITTING) * step.value;
+
+  // Our own exports and Excel's end each row with CRLF, and break a note's lines with LF alone.
+  if (suspectQuoteLine && original.split('\r\n').length - 1 === count) suspectQuoteLine = undefined;
+  return { ...step.value, headings, columns: columns(), suspectQuoteLine };
 }

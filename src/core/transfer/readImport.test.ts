@@ -1,15 +1,14 @@
 import * as fc from 'fast-check';
 import { entry } from '../../../test/entries';
-import { finish } from '../../../test/runStore';
+import { parse } from '../../../test/runStore';
 import { STATUSES } from '../../constants/statuses';
 import { toCsv } from '../formats/csvFile';
 import { toJson } from '../formats/jsonFile';
 import { DEFAULT_SETTINGS } from '../formats/settingsRecord';
-import { readImport, textOfFile } from './readImport';
+import { textOfFile } from './readImport';
 
-const read = (text, choices = {}) => finish(readImport(text, choices));
 const brief = (rows) => rows.map(({ date, status, note }) => [date, status, note ?? '']);
-const datesIn = (text, choices?) => read(text, choices).rows.map(({ date }) => date);
+const datesIn = (text, choices?) => parse(text, choices).rows.map(({ date }) => date);
 
 describe('a CSV gives the same rows', () => {
   test.each([
@@ -43,32 +42,28 @@ describe('a CSV gives the same rows', () => {
       'date,status,note\n2026-03-02 00:00:00,WFH,"Tea, then calls"\nDate,Status,Note\n13-Mar-26,WFO,',
     ],
   ])('%s', (_, text) => {
-    const reading = read(text);
-    expect(brief(reading.rows)).toEqual([
+    const parsed = parse(text);
+    expect(brief(parsed.rows)).toEqual([
       ['2026-03-02', 'WFH', 'Tea, then calls'],
       ['2026-03-13', 'WFO', ''],
     ]);
-    expect([reading.skippedCount, reading.columnQuestion, reading.dateQuestion]).toEqual([
-      0,
-      undefined,
-      undefined,
-    ]);
+    expect(parsed.skippedCount).toBe(0);
   });
 });
 
 describe('dates', () => {
   test('the preview can say how they were read', () => {
-    expect(read('\uFEFFdate;status;note\r\n13.03.2026;WFO;\r\n')).toMatchObject({
+    expect(parse('\uFEFFdate;status;note\r\n13.03.2026;WFO;\r\n')).toMatchObject({
       rows: [{ date: '2026-03-13' }],
       dateExample: { text: '13.03.2026', date: '2026-03-13' },
     });
   });
 
   test('03/04/2026 alone asks, and is skipped until the user answers', () => {
-    expect(read('03/04/2026,WFO')).toMatchObject({
+    expect(parse('03/04/2026,WFO')).toMatchObject({
       rows: [],
       skippedCount: 1,
-      dateQuestion: { dayFirst: '2026-04-03', monthFirst: '2026-03-04' },
+      order: { text: '03/04/2026', value: undefined },
     });
     expect(datesIn('03/04/2026,WFO', { dateOrder: 'monthFirst' })).toEqual(['2026-03-04']);
   });
@@ -81,12 +76,26 @@ describe('dates', () => {
     ]);
   });
 
+  test('one typo settles nothing, and is skipped once the order is chosen', () => {
+    const text = ['12/1', '12/2', '21/3', '12/4'].map((day) => `${day}/2026,WFO`).join('\n');
+    expect(parse(text).order.value).toBeUndefined();
+    expect(datesIn(text, { dateOrder: 'monthFirst' })).toEqual([
+      '2026-12-01',
+      '2026-12-02',
+      '2026-12-04',
+    ]);
+  });
+
+  test('a list without years passes New Year', () => {
+    expect(datesIn('30 Dec,WFO\n4 Jan,WFO', { year: 2026 })).toEqual(['2026-12-30', '2027-01-04']);
+  });
+
   test('a date that does not exist settles nothing', () => {
     expect(datesIn('31/02/2026,WFO\n03/04/2026,WFO')).toEqual([]);
   });
 
   test('JSON dates stay strict', () => {
-    expect(read('[{"date":"31/01/2026","status":"WFO"}]').problem).toMatch('YYYY-MM-DD');
+    expect(parse('[{"date":"31/01/2026","status":"WFO"}]').problem).toMatch('YYYY-MM-DD');
   });
 });
 
@@ -102,7 +111,7 @@ test('each skipped row has its line and reason, and the last of two rows wins', 
     '2026-03-04',
     '2026-03-02,LEAVE',
   ].join('\n');
-  const { rows, skipped } = read(text);
+  const { rows, skipped } = parse(text);
   expect(brief(rows)).toEqual([['2026-03-02', 'LEAVE', '']]);
   expect(skipped.map(({ line, reason }) => `${line}: ${reason}`)).toEqual([
     "1: “Exported” can't be read as a date such as 2026-03-02",
@@ -117,24 +126,23 @@ test('each skipped row has its line and reason, and the last of two rows wins', 
 
 test('unknown words import once the user has matched them', () => {
   const text = 'Date,State\n2026-03-02,Home\n2026-03-03,Office';
-  expect(read(text)).toMatchObject({
+  expect(parse(text)).toMatchObject({
     rows: [],
-    problem: expect.stringContaining('“Home” is not a status'),
     unknownWords: [{ word: 'Home', rows: 1 }, { word: 'Office' }],
   });
   const words = new Map([
     ['home', 'WFH'],
     ['office', 'WFO'],
   ]);
-  expect(read(text, { words }).rows.map(({ status }) => status)).toEqual(['WFH', 'WFO']);
+  expect(parse(text, { words }).rows.map(({ status }) => status)).toEqual(['WFH', 'WFO']);
 });
 
-describe('the user is asked about columns', () => {
-  test('when two could be the status', () => {
-    const text = '2026-03-02,Rain,Home';
-    expect(read(text).columnQuestion.names).toEqual(['2026-03-02', 'Rain', 'Home']);
-    const choices = { columns: { date: 0, status: 2, note: 1 }, words: new Map([['home', 'WFH']]) };
-    expect(brief(read(text, choices).rows)).toEqual([['2026-03-02', 'WFH', 'Rain']]);
+describe('columns', () => {
+  test('take the roles that the user gives them', () => {
+    const choices = { roles: ['date', 'note', 'status'], words: new Map([['home', 'WFH']]) };
+    expect(brief(parse('2026-03-02,Rain,Home', choices).rows)).toEqual([
+      ['2026-03-02', 'WFH', 'Rain'],
+    ]);
   });
 
   test.each([
@@ -145,10 +153,12 @@ describe('the user is asked about columns', () => {
     'date,status,why\n2026-03-02,WFO,',
     'Timestamp,Which date?,Status\n2026-03-09 10:00:00,2026-03-02,WFO',
     'Date,Planned,Actual\n2026-03-02,WFO,WFH',
-  ])('and no note is replaced meanwhile, for %j', (text) => {
-    const { rows, columnQuestion } = read(text);
+  ])('that are left out are named, and replace no note, in %j', (text) => {
+    const { rows, columns } = parse(text);
     expect(rows).toMatchObject([{ date: '2026-03-02', status: 'WFO', note: undefined }]);
-    expect(columnQuestion.names).toHaveLength(3);
+    expect(
+      columns.filter(({ role, name }) => role === 'ignore' && name !== 'Column 4'),
+    ).toHaveLength(1);
   });
 });
 
@@ -156,13 +166,13 @@ test.each([
   ['Work log, March 2026\n2026-03-02,WFO,Client visit', 'Client visit'],
   ['date,status\n2026-03-02,WFO,Client visit', 'Client visit'],
   ['date,status,note\n2026-03-02,WFO,"Big meeting", then lunch', '"Big meeting", then lunch'],
-  ['date,status,note,\n2026-03-02,WFO,Client visit, Leeds', 'Client visit, Leeds'],
+  ['date,status,note,\n2026-03-02,WFO,Client visit,1', 'Client visit'],
   ['date,status,note,,\n2026-03-02,WFO,"Quoted",,', 'Quoted'],
   ['2026-03-02;WFO;Train late, leave', 'Train late, leave'],
   ['Datum;Ort;Notiz\n13.3.26;WFO;Kunde', 'Kunde'],
   ['Day,Status,\n2026-03-02,WFO,', undefined],
 ])('the note in %j is %j', (text, note) => {
-  expect(read(text)).toMatchObject({ rows: [{ status: 'WFO', note }], skippedCount: 0 });
+  expect(parse(text)).toMatchObject({ rows: [{ status: 'WFO', note }], skippedCount: 0 });
 });
 
 test.each([
@@ -170,26 +180,35 @@ test.each([
   'Date,Location,Leave\n2026-03-02,Home,no',
   'Date,Location,Notes\n2026-03-02,Home,Leave',
 ])('a status word elsewhere does not outrank the header in %j', (text) => {
-  expect(read(text)).toMatchObject({ unknownWords: [{ word: 'Home' }], skippedCount: 1 });
+  expect(parse(text)).toMatchObject({ unknownWords: [{ word: 'Home' }], skippedCount: 1 });
 });
 
 describe('a stray quote swallows no row silently', () => {
   test.each(['', '""', '"ok"'])('when later notes are %j', (note) => {
-    const reading = read(
+    const parsed = parse(
       `date,status,note\n2026-03-02,WFH,"oops\n2026-03-03,WFO,${note}\n2026-03-04,WFO,${note}`,
     );
-    expect(reading.rows).toHaveLength(2);
-    expect(reading.skipped).toEqual([{ line: 2, reason: 'A quote is opened and never closed' }]);
+    expect(parsed.rows).toHaveLength(2);
+    expect(parsed.skipped).toEqual([{ line: 2, reason: 'A quote is opened and never closed' }]);
   });
 
   test('when a second one happens to close it', () => {
     expect(
-      read('date,status,note\n2026-03-02,WFH,"oops\n2026-03-03,WFO,screen 27"').suspectQuoteLine,
+      parse('date,status,note\n2026-03-02,WFH,"oops\n2026-03-03,WFO,screen 27"').suspectQuoteLine,
     ).toBe(2);
   });
 
+  test.each(['15/01/2027, evening', '2027-01-15,WFO'])(
+    'but our own export is above suspicion: %s',
+    (line) => {
+      expect(
+        parse(toCsv([entry('2026-03-02', 'WFO', `Moved to\n${line}`)], true)).suspectQuoteLine,
+      ).toBeUndefined();
+    },
+  );
+
   test('when it is part of a typed note', () => {
-    expect(read('2026-03-02,WFH,"Big" day').rows[0].note).toBe('"Big" day');
+    expect(parse('2026-03-02,WFH,"Big" day').rows[0].note).toBe('"Big" day');
   });
 });
 
@@ -205,21 +224,30 @@ test.each([
   ['date,status\n46083,WFO', 'format the column as dates'],
   ['{"schemaVersion":3,"entries":[{"date":"2026-03-02","status":"WFO"}]}', 'newer version'],
 ])('%j cannot be read: %s', (text, cause) => {
-  expect(read(text)).toMatchObject({ rows: [], problem: expect.stringContaining(cause) });
+  expect(parse(text)).toMatchObject({ rows: [], problem: expect.stringContaining(cause) });
 });
 
 test('a long note is shortened and counted', () => {
-  const { rows, notesShortened } = read(`2026-03-02,WFO,${'a'.repeat(499)}😀`);
+  const { rows, notesShortened } = parse(`2026-03-02,WFO,${'a'.repeat(499)}😀`);
   expect([rows[0].note.length, notesShortened]).toEqual([499, 1]);
 });
 
 test('a backup offers its valid settings, never the reminder switch or onboarding', () => {
-  const { settings } = read(
-    toJson([], '', { ...DEFAULT_SETTINGS, themeMode: 'dark', workdays: [], reminderEnabled: true }),
+  const { settings } = parse(
+    toJson([], '', {
+      ...DEFAULT_SETTINGS,
+      themeMode: 'dark',
+      workdays: [],
+      reminderEnabled: true,
+      lastShared: '2027-01-01',
+      autoBackup: { enabled: true, folder: 'x', files: [] },
+    }),
   );
   expect(settings.themeMode).toBe('dark');
   expect(
-    ['workdays', 'reminderEnabled', 'onboardingDone'].filter((field) => field in settings),
+    ['workdays', 'reminderEnabled', 'onboardingDone', 'autoBackup', 'lastShared'].filter(
+      (field) => field in settings,
+    ),
   ).toEqual([]);
 });
 
@@ -227,9 +255,21 @@ describe('a file is refused', () => {
   test('over 5 MB, before it is read', async () => {
     const bytes = jest.fn();
     await expect(textOfFile({ size: 5 * 2 ** 20 + 1, bytes })).rejects.toMatchObject({
-      detail: 'It is larger than 5 MB.',
+      detail: expect.stringContaining('larger than 5 MB'),
     });
     expect(bytes).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['\x89PNG\r\n', 'photo'],
+    ['\0\0\0\x18ftypheic', 'photo'],
+    ['%PDF-1.7', 'PDF'],
+    ['PK\x03\x04', 'workbook'],
+    ['BEGIN:VCALENDAR\r\n', 'calendar'],
+  ])('with advice that fits %j', async (start, kind) => {
+    await expect(
+      textOfFile({ bytes: async () => Buffer.from(start, 'latin1') }),
+    ).rejects.toMatchObject({ detail: expect.stringContaining(kind) });
   });
 
   test('when it is not UTF-8', async () => {
@@ -289,17 +329,17 @@ describe('properties', () => {
 
   test('any log survives both round trips', () => {
     const property = fc.property(logs, (entries) => {
-      expect(brief(read(toCsv(entries, true)).rows)).toEqual(brief(entries));
-      expect(read(toJson(entries, '')).rows).toMatchObject(entries);
+      expect(brief(parse(toCsv(entries, true)).rows)).toEqual(brief(entries));
+      expect(parse(toJson(entries, '')).rows).toMatchObject(entries);
     });
     fc.assert(property, options);
   });
 
-  test('arbitrary or mutated text gives rows or a cause, and never throws', () => {
+  test('arbitrary or mutated text gives rows, skipped rows or a cause, and never throws', () => {
     const property = fc.property(logs, text, fc.nat(300), fc.nat(9), (entries, noise, at, cut) => {
       for (const file of ['', toCsv(entries, true), toJson(entries, '')]) {
-        const { rows, problem } = read(file.slice(0, at) + noise + file.slice(at + cut));
-        expect(rows.length > 0).toBe(problem === undefined);
+        const { rows, skipped, problem } = parse(file.slice(0, at) + noise + file.slice(at + cut));
+        expect(problem ? rows.length === 0 : rows.length + skipped.length > 0).toBe(true);
       }
     });
     fc.assert(property, options);

@@ -1,10 +1,19 @@
 import type { ImportChoices, ParsedImport, Work } from '../../types/transfer';
+import { isRealDate, isSupportedDate } from '../dates';
 import { isStatus, isTimestamp } from '../entries';
 import { APP_ID, noteRestOf } from '../formats/jsonFile';
 import { isNewerFormat, migrate } from '../formats/migrations';
 import { portableSettings } from '../formats/settingsRecord';
 import { isObject, parseJson } from '../json';
-import { createRowCollector, quoted, ROWS_PER_STEP, unreadable } from './rowCollector';
+import { readDateCell } from './csvDates';
+import { possibleDates } from './dateOrder';
+import {
+  createRowCollector,
+  describeUnsupported,
+  quoted,
+  ROWS_PER_STEP,
+  unreadable,
+} from './rowCollector';
 
 const timestamp = (value: unknown) => (isTimestamp(value) ? value : undefined);
 
@@ -32,22 +41,32 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
     const note = fields.note ?? '';
     if (typeof date !== 'string') collector.skip(line, () => 'It has no date');
     else if (!/^\d{4}-\d\d-\d\d$/.test(date))
-      collector.skip(line, () => `${quoted(date)} is not written as YYYY-MM-DD`);
-    else if (typeof note !== 'string') collector.skip(line, () => 'Its note is not text');
+      collector.skip(
+        line,
+        () => `${quoted(date)} is not written as YYYY-MM-DD`,
+        [readDateCell(date) ?? []].flat().flatMap(possibleDates),
+      );
+    else if (!isRealDate(date)) collector.skip(line, () => `${quoted(date)} is not a real date`);
+    else if (!isSupportedDate(date)) collector.skip(line, () => describeUnsupported(date));
+    else if (typeof note !== 'string') collector.skip(line, () => 'Its note is not text', [date]);
     else {
       collector.add(
         {
           line,
-          date,
           note,
           noteRest: noteRestOf(fields),
           createdAt: timestamp(fields.createdAt),
           updatedAt: timestamp(fields.updatedAt),
         },
+        [date],
         typeof status === 'string' ? status.trim() : '',
         isStatus(status) ? status : undefined,
       );
     }
   }
-  return { ...collector.finish(), settings: portableSettings(file.settings, schemaVersion) };
+  return {
+    ...collector.finish(),
+    settings: portableSettings(file.settings, schemaVersion),
+    hadReminder: isObject(file.settings) && file.settings.reminderEnabled === true,
+  };
 }

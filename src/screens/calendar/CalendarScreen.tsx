@@ -11,13 +11,15 @@ import type { DateKey } from '../../types/model';
 import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
 import { TabScreen } from '../shared/TabScreen';
 import { UndoBar } from '../shared/UndoBar';
-import { TargetOffer, useAdvice } from './AdviceCard';
+import { BackupAdvice } from './BackupAdvice';
 import { MissedDayCard } from './MissedDayCard';
 import { MonthCard } from './MonthCard';
 import { MonthTarget } from './MonthTarget';
 import { QuickFillCard } from './QuickFillCard';
+import { TargetOffer } from './TargetOffer';
 import { TitleButtons } from './TitleButtons';
 import { TodayCard } from './TodayCard';
+import { useAdvice } from './useAdvice';
 import { useCalendarRoom } from './useCalendarRoom';
 import { useFirstHint } from './useFirstHint';
 import { useQuickFill } from './useQuickFill';
@@ -95,6 +97,7 @@ export function CalendarScreen() {
             {missedDay && <MissedDayCard day={missedDay} />}
             <MonthTarget month={month} oneLine={missedDay !== undefined} />
             {advice === 'target' && <TargetOffer />}
+            {advice === 'backup' && <BackupAdvice />}
             <TapShield after={`${missedDay} ${advice}`} />
           </View>
         )}

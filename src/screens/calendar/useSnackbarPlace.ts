@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 /** The snackbar with two lines of its largest text, and its margin. */
 const SNACKBAR_ROOM = 60;
 /** The cards under Today come and go with the very change that the snackbar reports, too late to measure. */
-const CARD_ROOM = 130;
+const CARD_ROOM = 200;
 
 /**
  * The snackbar goes below the cards only if that place is free, and was when its message came.

@@ -6,18 +6,18 @@ import { CardSlice } from '../../components/layout/CardList';
 import { LinkRow } from '../../components/layout/Row';
 import { Spread } from '../../components/layout/Spread';
 import { STATUS_INFO } from '../../constants/statuses';
-import { dayNumberOf, yearOf } from '../../core/dates';
+import { dayNumberOf } from '../../core/dates';
 import { dayOn } from '../../core/day';
 import { excerpt } from '../../core/searchText';
 import {
   capitalize,
   dotted,
+  formatFullDate,
   formatMonth,
   formatWeekdayAndDay,
   weekdayName,
 } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
-import { SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import type { DateKey } from '../../types/model';
 
@@ -40,12 +40,7 @@ export const DayRow = memo(function DayRow({ date, search, first, last }: Props)
   const { before, match, after } = excerpt(text, search);
 
   return (
-    <CardSlice first={first} last={last}>
-      {first && (
-        <Text role="heading" variant="cardTitle" style={styles.month}>
-          {formatMonth(date)}
-        </Text>
-      )}
+    <CardSlice first={first} last={last} title={first && formatMonth(date)}>
       {isOpen ? (
         <Spread testID={`days-row-${date}`} style={styles.row}>
           <Text variant="strong">{title}</Text>
@@ -58,7 +53,7 @@ export const DayRow = memo(function DayRow({ date, search, first, last }: Props)
       ) : (
         <LinkRow
           testID={`days-row-${date}`}
-          spokenLabel={`${formatWeekdayAndDay(date)} ${yearOf(date)}, ${dotted(words, text)}`}
+          spokenLabel={`${formatFullDate(date)}, ${dotted(words, text)}`}
           icon={entry ? STATUS_INFO[entry.status].icon : 'sparkles'}
           hue={entry?.status ?? 'accent'}
           title={title}
@@ -84,7 +79,6 @@ export const DayRow = memo(function DayRow({ date, search, first, last }: Props)
 });
 
 const useStyles = themedStyles(({ hues }) => ({
-  month: { marginTop: SPACE.sm },
   row: { paddingVertical: 6 },
   match: { backgroundColor: hues.amber.planned },
 }));

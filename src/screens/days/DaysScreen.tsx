@@ -27,12 +27,15 @@ const FILTERS = [
   ...STATUSES.map((value) => ({ value, label: STATUS_INFO[value].label })),
 ];
 
-function emptyState({ search, filter }: DayQuery) {
+function emptyState({ search, filter, range }: DayQuery) {
   if (search.trim())
     return {
       icon: 'search',
       title: 'No days found',
-      caption: 'No note or holiday holds those words. Try fewer letters.',
+      caption:
+        (filter ?? range)
+          ? 'None with this status or in this period. Calendar’s search looks through all days.'
+          : 'No note or holiday holds those words. Try fewer letters.',
     } as const;
   if (filter === 'UNMARKED')
     return {
@@ -110,7 +113,7 @@ export function DaysScreen({ route }: NativeStackScreenProps<StackRoutes, 'Days'
             ListEmptyComponent={
               unknown ? null : (
                 <Card washed>
-                  <Row hue="accent" {...emptyState({ search, filter })} />
+                  <Row hue="accent" {...emptyState({ search, filter, range })} />
                 </Card>
               )
             }

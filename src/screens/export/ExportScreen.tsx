@@ -39,7 +39,7 @@ const PERIODS = [
 ];
 
 export function ExportScreen() {
-  const { exportFile, shareFile } = useActions();
+  const { exportAndShare } = useActions();
   const { run, busy, failure } = useTask();
   const log = useAppState((state) => state.log);
   const today = useAppState((state) => state.today);
@@ -73,12 +73,10 @@ export function ExportScreen() {
     else setPeriod(choice === 'all' ? undefined : choice);
   }
 
-  async function exportAndShare() {
+  function start() {
     setSaved(undefined);
     void owner.save();
-    const name = await exportFile({ format, range, includeNotes });
-    setSaved({ name, choices });
-    await shareFile(name);
+    return exportAndShare({ format, range, includeNotes }, (name) => setSaved({ name, choices }));
   }
 
   return (
@@ -100,7 +98,7 @@ export function ExportScreen() {
           <Button
             label={busy && !savedName ? 'Exporting…' : 'Export'}
             disabled={busy || count === 0}
-            onPress={() => run(exportAndShare)}
+            onPress={() => run(start)}
           />
         </>
       }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { Icon, type IconName } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
+import { TapShield } from '../../components/gestures/TapShield';
 import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
@@ -41,18 +42,15 @@ function Choice({
 interface Props<Value> {
   title: string;
   caption?: string;
-  options: readonly (Look & { value: Value | undefined })[];
-  value: Value | undefined;
-  onChange(value: Value | undefined): void;
+  options: readonly (Look & { value: Value })[];
+  value: Value;
+  onChange(value: Value): void;
 }
 
 /** A question and its answer. Tapping the answer lays out the others beneath it. */
 export function ChoiceRow<Value>({ title, caption, options, value, onChange }: Props<Value>) {
   const [open, setOpen] = useState(false);
-  const chosen: Look = options.find((option) => option.value === value) ?? {
-    label: 'Choose',
-    hue: 'accent',
-  };
+  const chosen = options.find((option) => option.value === value) as Look;
   return (
     <View role="group" aria-label={title} style={styles.question}>
       <View style={styles.row}>
@@ -85,6 +83,7 @@ export function ChoiceRow<Value>({ title, caption, options, value, onChange }: P
           ))}
         </View>
       )}
+      <TapShield after={open} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { PillButton } from '../../components/controls/PillButton';
 import { Tappable } from '../../components/controls/Tappable';
 import { Banner } from '../../components/feedback/Banner';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
@@ -17,7 +18,7 @@ import type { FolderFile } from '../../types/services';
 
 interface Props {
   run(job: () => Promise<unknown>): void;
-  onOpen(file: FolderFile): Promise<void>;
+  onOpen(file: FolderFile, restoring: boolean): Promise<void>;
 }
 
 const PAGE_SIZE = 20;
@@ -48,7 +49,7 @@ export function FolderFiles({ run, onOpen }: Props) {
           icon="folder-open"
           hue="accent"
           title="No files here yet"
-          caption="Your exports and automatic backups appear here. To import any other JSON or CSV file, choose it below."
+          caption="Your exports, and the backups made before imports, appear here. To import any other JSON or CSV file, choose it below."
         />
       </Card>
     );
@@ -60,7 +61,10 @@ export function FolderFiles({ run, onOpen }: Props) {
     const when = `${formatDate(toDateKey(saved), 'short')}, ${formatTime(toTimeKey(saved), device.uses24Hours())}`;
     return (
       <View key={name} style={styles.file}>
-        <Tappable onPress={() => run(() => onOpen(file))} style={styles.name}>
+        <Tappable
+          onPress={() => run(() => onOpen(file, false))}
+          style={[styles.name, isBackup(name) && styles.wholeLine]}
+        >
           <Text variant="strong" growth="large">
             {name}
           </Text>
@@ -68,6 +72,15 @@ export function FolderFiles({ run, onOpen }: Props) {
             {size === null ? when : `${when} · ${Math.ceil(size / 1024)} kB`}
           </Text>
         </Tappable>
+        {isBackup(name) && (
+          <View style={styles.restore}>
+            <PillButton
+              label="Restore"
+              icon="arrow-undo"
+              onPress={() => run(() => onOpen(file, true))}
+            />
+          </View>
+        )}
         <IconButton
           icon="share-outline"
           label={`Share ${name}`}
@@ -95,9 +108,9 @@ export function FolderFiles({ run, onOpen }: Props) {
         </Card>
       )}
       {backups.length > 0 && (
-        <Card title="Automatic backups">
+        <Card title="Backups">
           <Text variant="caption" tone="muted">
-            Your days as they were before an import. To go back, open one and choose Replace all.
+            Your days and settings as they were before each import.
           </Text>
           {backups.map(renderFile)}
         </Card>
@@ -119,6 +132,8 @@ export function FolderFiles({ run, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  file: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
+  wholeLine: { minWidth: '100%' },
+  restore: { flex: 1, alignItems: 'flex-start' },
+  file: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -SPACE.sm },
   name: { flex: 1, minHeight: SIZE.touch, justifyContent: 'center' },
 });

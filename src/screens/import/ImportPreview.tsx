@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { Text } from '../../components/basics/Text';
+import { useState } from 'react';
+import { Caption } from '../../components/basics/Caption';
 import { Progress } from '../../components/charts/Meter';
 import { Button } from '../../components/controls/Button';
 import { PillButton } from '../../components/controls/PillButton';
@@ -10,22 +10,25 @@ import { Card } from '../../components/layout/Card';
 import { CheckRow, LinkRow } from '../../components/layout/Row';
 import { MAX_LOG_BYTES, MEGABYTE } from '../../constants/limits';
 import { UNREADABLE_FILE } from '../../core/refusal';
-import { describePlan, planImport } from '../../core/transfer/importPlan';
-import { readImport } from '../../core/transfer/readImport';
+import { describePlan } from '../../core/transfer/importPlan';
+import { counted } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
-import { useWork } from '../../hooks/useWork';
-import { describeUnreadable, isFullyRead } from '../../storage/snapshot';
-import type { ImportChoices, ImportMode } from '../../types/transfer';
+import { describeUnreadable } from '../../storage/snapshot';
+import type { ImportChoices, ImportSource } from '../../types/transfer';
 import { ModalScreen } from '../shared/ModalScreen';
 import { StorageBanners } from '../shared/StorageBanners';
+import { ColumnsCard } from './ColumnsCard';
+import { FirstRows } from './FirstRows';
 import type { Outcome } from './ImportResult';
 import { Overview } from './Overview';
 import { Questions } from './Questions';
-import type { Source } from './SourcePicker';
+import { useImportPlan, type Answers } from './useImportPlan';
 
 interface Props {
-  source: Source;
+  source: ImportSource;
+  answers: Answers;
+  onAnswer(patch: Partial<Answers>): void;
   onBack(): void;
   onDone(outcome: Outcome): void;
 }
@@ -35,39 +38,24 @@ const MODES = [
   { value: 'replace', label: 'Replace all' },
 ] as const;
 
-export function ImportPreview({ source, onBack, onDone }: Props) {
+export function ImportPreview({ source, answers, onAnswer, onBack, onDone }: Props) {
   const navigation = useNavigation();
-  const { applyImport } = useActions();
+  const { applyImport, offerReminder } = useActions();
   const { run, busy, failure } = useTask();
-  const log = useAppState((state) => state.log);
-  const fullyRead = useAppState(isFullyRead);
   const unreadable = useAppState(describeUnreadable);
-  const [choices, setChoices] = useState<ImportChoices>({});
-  const [mode, setMode] = useState<ImportMode>('merge');
-  const [withSettings, setWithSettings] = useState(false);
+  const { parsed, plan, withSettings, settled, progress } = useImportPlan(source, answers);
   const [written, setWritten] = useState(0);
-
-  const read = useWork(useCallback(() => readImport(source.text, choices), [source, choices]));
-  const parsed = read.result;
-  const planned = useWork(
-    useCallback(
-      function* () {
-        // Days that have not been read could be conflicts.
-        if (parsed && fullyRead)
-          return yield* planImport(log, parsed, mode, new Date().toISOString());
-      },
-      [fullyRead, log, parsed, mode],
-    ),
-  );
-  const plan = planned.result;
-  const settled = read.done && planned.done;
+  const { choices, mode } = answers;
+  const choose = (patch: ImportChoices) => onAnswer({ choices: { ...choices, ...patch } });
+  const importable = parsed && !parsed.problem && (parsed.rows.length > 0 || source.isBackup);
 
   // Leaving now would hide whether the import was saved.
   usePreventRemove(busy, () => undefined);
 
   async function confirm() {
     if (!parsed || !plan) return;
-    await applyImport(plan, withSettings ? parsed.settings : undefined, setWritten);
+    await applyImport(plan, setWritten);
+    if (withSettings && parsed.hadReminder) offerReminder();
     onDone({
       imported: parsed.rows.length,
       skipped: parsed.skippedCount,
@@ -82,12 +70,14 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
       footer={
         <>
           {failure && <Banner {...failure} />}
-          {busy && <Progress label="Importing…" share={written} />}
-          {(!parsed || read.share > 0) && <Progress label="Reading…" share={read.share} />}
-          {!busy && planned.share > 0 && <Progress label="Comparing…" share={planned.share} />}
+          {busy ? (
+            <Progress label="Importing…" share={written} />
+          ) : (
+            progress && <Progress {...progress} />
+          )}
           <Button
             label="Confirm"
-            disabled={busy || !settled || !parsed?.rows.length || !plan || plan.tooLarge}
+            disabled={busy || !settled || !importable || !plan || plan.tooLarge}
             onPress={() => run(confirm)}
           />
         </>
@@ -108,43 +98,63 @@ export function ImportPreview({ source, onBack, onDone }: Props) {
           detail="The lines after it look like rows, but they are inside the quote and count as its text."
         />
       )}
-      {parsed && <Questions parsed={parsed} choices={choices} onChange={setChoices} />}
-      {parsed && plan && !parsed.problem && (
+      {parsed && <Questions parsed={parsed} choices={choices} onChoose={choose} />}
+      {importable && plan && (
         <Card>
-          <Segmented label="Import mode" options={MODES} value={mode} onChange={setMode} />
-          <Text
+          <Segmented
+            label="Import mode"
+            options={MODES}
+            value={mode}
+            onChange={(next) => onAnswer({ mode: next })}
+          />
+          <Caption
             aria-live="polite"
-            variant="caption"
             tone={plan.daysRemoved + plan.notesLost > 0 ? 'danger' : 'muted'}
           >
             {describePlan(plan)}
-          </Text>
+          </Caption>
           {parsed.settings && (
             <CheckRow
               label="Also import settings"
               value={withSettings}
-              onChange={setWithSettings}
+              onChange={(ticked) => onAnswer({ withSettings: ticked })}
             />
           )}
         </Card>
       )}
-      {parsed && plan && plan.conflicts.length + parsed.skippedCount > 0 && (
-        <Card dense>
-          <LinkRow
-            icon="list"
-            hue="neutral"
-            title="See conflicts and skipped rows"
-            onPress={() => {
-              const { format, skipped, skippedCount } = parsed;
-              navigation.navigate('ImportDetails', {
-                format,
-                skipped,
-                skippedCount,
-                conflicts: plan.conflicts,
-              });
-            }}
-          />
+      {parsed && parsed.rows.length + parsed.skippedCount > 0 && (
+        <Card title="The first rows, as read">
+          <FirstRows parsed={parsed} />
+          {(plan?.conflicts.length ?? 0) + parsed.skippedCount + parsed.headings.length > 0 && (
+            <LinkRow
+              icon="list"
+              hue="neutral"
+              title={
+                (plan?.conflicts.length ?? 0) + parsed.skippedCount > 0
+                  ? 'See conflicts and skipped rows'
+                  : 'See headings'
+              }
+              caption={
+                parsed.headings.length > 0
+                  ? `${counted(parsed.headings.length, 'heading')} passed over`
+                  : undefined
+              }
+              onPress={() => {
+                const { format, headings, skipped, skippedCount } = parsed;
+                navigation.navigate('ImportDetails', {
+                  format,
+                  headings,
+                  skipped,
+                  skippedCount,
+                  conflicts: plan?.conflicts ?? [],
+                });
+              }}
+            />
+          )}
         </Card>
+      )}
+      {parsed?.columns && (
+        <ColumnsCard columns={parsed.columns} onChange={(roles) => choose({ roles })} />
       )}
     </ModalScreen>
   );

@@ -29,7 +29,7 @@ export function ImportResult({ imported, skipped, backedUp }: Outcome) {
         </Text>
         <Text tone="muted" centered>
           {backedUp
-            ? 'Your days as they were before are kept under Automatic backups in Import.'
+            ? 'Your days as they were before are kept under Backups in Import.'
             : 'The days are saved and on your calendar.'}
         </Text>
       </Card>

@@ -1,23 +1,56 @@
-import { useState } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { TapShield } from '../../components/gestures/TapShield';
+import { useActions } from '../../hooks/useAppStore';
+import type { StackRoutes } from '../../types/routes';
+import type { ImportSource } from '../../types/transfer';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { ImportPreview } from './ImportPreview';
 import { ImportResult, type Outcome } from './ImportResult';
-import { SourcePicker, type Source } from './SourcePicker';
+import { SourcePicker } from './SourcePicker';
+import type { Answers } from './useImportPlan';
 
-/** Three steps: choose a source, check its preview, see the result. */
-export function ImportScreen() {
+const FIRST_ANSWERS: Answers = { choices: {}, mode: 'merge' };
+
+/** Three steps: choose a source, check its preview, see the result. Onboarding brings its own source. */
+export function ImportScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Import'>) {
+  const { updateSettings } = useActions();
   const [pasted, setPasted] = useState('');
-  const [source, setSource] = useState<Source>();
+  const [source, setSource] = useState(route.params?.source);
+  const [previewing, setPreviewing] = useState(source !== undefined);
+  const [answers, setAnswers] = useState(FIRST_ANSWERS);
   const [outcome, setOutcome] = useState<Outcome>();
+  const endsOnboarding = outcome !== undefined && route.params !== undefined;
+
+  useEffect(() => {
+    if (!endsOnboarding) return;
+    navigation.goBack();
+    void updateSettings({ onboardingDone: true });
+  }, [endsOnboarding, navigation, updateSettings]);
+
+  function choose(next: ImportSource, { restoring = false } = {}) {
+    // Answers outlast going back to edit the same text.
+    if (restoring) setAnswers({ choices: {}, mode: 'replace', withSettings: true });
+    else if (next.name !== source?.name) setAnswers(FIRST_ANSWERS);
+    setSource(next);
+    setPreviewing(true);
+  }
 
   if (outcome) return <ImportResult {...outcome} />;
   return (
     <>
-      {source ? (
-        <ImportPreview source={source} onBack={() => setSource(undefined)} onDone={setOutcome} />
+      {previewing && source ? (
+        <ImportPreview
+          source={source}
+          answers={answers}
+          onAnswer={(patch) => setAnswers({ ...answers, ...patch })}
+          onBack={() => setPreviewing(false)}
+          onDone={setOutcome}
+        />
       ) : (
-        <SourcePicker pasted={pasted} onPaste={setPasted} onChoose={setSource} />
+        <SourcePicker pasted={pasted} onPaste={setPasted} onChoose={choose} />
       )}
+      <TapShield after={previewing} />
       <DiscardGuard active={pasted !== ''} message="The text you entered has not been imported." />
     </>
   );

@@ -1,10 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
+import { StatusKey } from '../../components/charts/StatusKey';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
+import { Spread } from '../../components/layout/Spread';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
-import { counted, formatDate, formatRange, plural } from '../../core/wording';
+import { STATUSES } from '../../constants/statuses';
+import { countStatuses } from '../../core/entries';
+import { quoted } from '../../core/transfer/rowCollector';
+import { counted, formatDate, formatRange, listed, plural, spokenCounts } from '../../core/wording';
 import type { ImportRow, ParsedImport } from '../../types/transfer';
 
 interface Props {
@@ -37,6 +43,10 @@ function Count({ value, label }: { value: number | undefined; label: string }) {
 }
 
 export const Overview = memo(function Overview({ name, parsed, conflicts }: Props) {
+  const counts = countStatuses(parsed?.rows ?? []);
+  const leftOut = (parsed?.columns ?? []).filter(
+    ({ role, example }) => role === 'ignore' && example,
+  );
   return (
     <Card washed>
       <Row icon="document-text" hue="accent" title={name} caption={datesOf(parsed?.rows)} />
@@ -49,6 +59,19 @@ export const Overview = memo(function Overview({ name, parsed, conflicts }: Prop
           <Count value={conflicts} label={plural(conflicts ?? 0, 'conflict')} />
           <Count value={parsed.skippedCount} label="skipped" />
         </View>
+      )}
+      {Boolean(parsed?.rows.length) && (
+        <Spread testID="import-counts" accessible role="group" aria-label={spokenCounts(counts)}>
+          {STATUSES.map((status) => (
+            <StatusKey key={status} status={status} count={counts[status]} />
+          ))}
+        </Spread>
+      )}
+      {leftOut.length > 0 && (
+        <Caption>{`${plural(leftOut.length, 'Column')} left out: ${listed(leftOut.map((column) => quoted(column.name)))}.`}</Caption>
+      )}
+      {parsed?.rangesFilled !== undefined && (
+        <Caption>{`${counted(parsed.rangesFilled, 'range was', 'ranges were')} filled, on workdays only.`}</Caption>
       )}
       {parsed?.dateExample && (
         <Text variant="caption" tone="muted">

@@ -6,22 +6,19 @@ import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { byteLength } from '../../core/json';
 import { checkImportSize, textOfFile } from '../../core/transfer/readImport';
-import { useServices } from '../../hooks/useAppStore';
+import { useActions } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
+import { isBackup } from '../../storage/exportFolder';
 import type { ReadableFile } from '../../types/services';
+import type { ImportSource } from '../../types/transfer';
 import { ModalScreen } from '../shared/ModalScreen';
 import { FolderFiles } from './FolderFiles';
-
-export interface Source {
-  name: string;
-  text: string;
-}
 
 interface Props {
   pasted: string;
   onPaste(text: string): void;
-  onChoose(source: Source): void;
+  onChoose(source: ImportSource, how?: { restoring: boolean }): void;
 }
 
 const TABS = [
@@ -30,17 +27,20 @@ const TABS = [
 ];
 
 export function SourcePicker({ pasted, onPaste, onChoose }: Props) {
-  const { files } = useServices();
+  const { pickImport } = useActions();
   const { compact } = useLayout();
-  const { run, failure } = useTask();
+  const { run, failure, forget } = useTask();
   const [pasting, setPasting] = useState(pasted !== '');
 
-  const open = async (file: ReadableFile) =>
-    onChoose({ name: file.name, text: await textOfFile(file) });
+  const open = async (file: ReadableFile, restoring: boolean) =>
+    onChoose(
+      { name: file.name, text: await textOfFile(file), isBackup: isBackup(file.name) },
+      { restoring },
+    );
 
   async function pick() {
-    const file = await files.pick();
-    if (file) await open(file).finally(file.release);
+    const source = await pickImport();
+    if (source) onChoose(source);
   }
 
   async function previewPasted() {
@@ -62,7 +62,15 @@ export function SourcePicker({ pasted, onPaste, onChoose }: Props) {
         </>
       }
     >
-      <Segmented label="Import from" options={TABS} value={pasting} onChange={setPasting} />
+      <Segmented
+        label="Import from"
+        options={TABS}
+        value={pasting}
+        onChange={(next) => {
+          forget();
+          setPasting(next);
+        }}
+      />
       {pasting ? (
         <Card dense>
           <TextField

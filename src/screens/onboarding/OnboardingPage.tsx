@@ -43,7 +43,7 @@ export const OnboardingPage = memo(function OnboardingPage({ index }: { index: n
   return (
     <Card washed style={[styles.card, compact ? styles.compact : styles.roomy]}>
       <View aria-hidden style={styles.picture}>
-        <Picture size={compact ? 170 : 250} />
+        <Picture size={compact ? 156 : 250} />
       </View>
       <View style={styles.words}>
         <Text variant="strong" tone="accent" centered>
@@ -63,7 +63,7 @@ export const OnboardingPage = memo(function OnboardingPage({ index }: { index: n
 
 const styles = StyleSheet.create({
   card: { margin: SPACE.lg },
-  compact: { minHeight: 430 },
+  compact: { minHeight: 380 },
   roomy: { minHeight: 570, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xxl, gap: SPACE.xl },
   picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   words: { gap: SPACE.sm },

@@ -1,13 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { Banner } from '../../components/feedback/Banner';
 import { Pager } from '../../components/gestures/Pager';
 import { TapShield } from '../../components/gestures/TapShield';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
-import { RADIUS, SPACE } from '../../theme/scales';
+import { RADIUS, SIZE, SPACE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 import { OnboardingPage, PAGES } from './OnboardingPage';
 
@@ -15,13 +17,19 @@ const LAST_PAGE = PAGES.length - 1;
 
 export function OnboardingScreen() {
   const styles = useStyles();
-  const { updateSettings, enableReminder } = useActions();
+  const navigation = useNavigation();
+  const { updateSettings, enableReminder, pickImport } = useActions();
   const { insets, width } = useLayout();
-  const { run } = useTask();
+  const { run, failure } = useTask();
   const [page, setPage] = useState(0);
   const finish = () => updateSettings({ onboardingDone: true });
   const position = `Page ${page + 1} of ${PAGES.length}`;
   useAnnouncement(position);
+
+  async function restore() {
+    const source = await pickImport();
+    if (source) navigation.navigate('Import', { source });
+  }
 
   return (
     <View
@@ -45,6 +53,17 @@ export function OnboardingScreen() {
           ))}
         </View>
       </ScrollView>
+      <View style={[styles.restore, { width }]}>
+        {page === 0 && failure && <Banner {...failure} />}
+        {page === 0 && (
+          <Button
+            testID="restore-backup"
+            label="Restore a backup"
+            look="plain"
+            onPress={() => run(restore)}
+          />
+        )}
+      </View>
       <View style={[styles.buttons, { width }]}>
         {page === LAST_PAGE && (
           <Button label="Skip" look="tinted" onPress={finish} style={styles.button} />
@@ -68,6 +87,7 @@ const useStyles = themedStyles(({ colors }) => ({
   dots: { flexDirection: 'row', alignSelf: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.line },
   currentDot: { width: 24, backgroundColor: colors.accent },
+  restore: { minHeight: SIZE.touch, marginBottom: SPACE.xs },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 }));

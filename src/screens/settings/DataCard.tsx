@@ -3,9 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
+import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
-import { LinkRow } from '../../components/layout/Row';
-import { useAppState } from '../../hooks/useAppStore';
+import { LinkRow, SwitchRow } from '../../components/layout/Row';
+import { describeBackupPlace, describeLastBackup } from '../../core/backups';
+import { useActions, useAppState, useServices, useSetting } from '../../hooks/useAppStore';
+import { useTask } from '../../hooks/useTask';
 import { hasNoEntries } from '../../storage/snapshot';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -16,6 +19,11 @@ export function DataCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const empty = useAppState(hasNoEntries);
+  const { backUpNow, turnOnAutoBackup, turnOffAutoBackup } = useActions();
+  const { backupPlace } = useServices();
+  const { run, busy, failure } = useTask();
+  const lastBackup = useAppState((state) => describeLastBackup(state.settings));
+  const automatic = useSetting('autoBackup')?.enabled === true;
   const [deleting, setDeleting] = useState(false);
 
   return (
@@ -23,9 +31,26 @@ export function DataCard() {
       <View style={styles.notice}>
         <Icon name="lock-closed" size={18} color={colors.accent} />
         <Text variant="caption" style={styles.words}>
-          Your data lives only on this phone. Export it before you change phones or remove the app.
+          Your data lives only on this phone until you back it up. A lost phone takes it along.
         </Text>
       </View>
+      <LinkRow
+        icon="shield-checkmark"
+        hue="green"
+        title="Back up now"
+        caption={lastBackup}
+        disabled={empty || busy}
+        onPress={() => run(backUpNow)}
+      />
+      <SwitchRow
+        icon="sync"
+        hue="WFH"
+        title="Automatic backup"
+        caption={describeBackupPlace(backupPlace)}
+        value={automatic}
+        onChange={(on) => (on ? run(turnOnAutoBackup) : turnOffAutoBackup())}
+      />
+      {failure && <Banner {...failure} />}
       <LinkRow
         testID="open-export"
         icon="share"

@@ -3,7 +3,8 @@ import { TextField } from '../../components/controls/TextField';
 import { Banner } from '../../components/feedback/Banner';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { CheckRow } from '../../components/layout/Row';
-import { useActions } from '../../hooks/useAppStore';
+import { counted } from '../../core/wording';
+import { useActions, useSetting } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 
 const WORD = 'DELETE';
@@ -13,10 +14,15 @@ export function DeleteAllDialog({ onClose }: { onClose(): void }) {
   const { run, busy, failure } = useTask();
   const [typed, setTyped] = useState('');
   const [exportsToo, setExportsToo] = useState(false);
+  const copies = useSetting('autoBackup')?.files.length ?? 0;
+  const elsewhere =
+    copies > 0
+      ? `Automatic backup’s folder keeps its ${counted(copies, 'file')}, and copies`
+      : 'Copies';
   return (
     <ConfirmDialog
       title="Delete all data?"
-      message="Every day, note and automatic backup is deleted for good. Your settings stay, and so do exported files unless you tick them."
+      message={`Every day and note is deleted for good, with the app’s own backups of them. Your settings stay, and so do exported files unless you tick them. ${elsewhere} that you shared stay where they are.`}
       confirmLabel="Delete"
       confirmDisabled={typed.trim() !== WORD || busy}
       onCancel={onClose}

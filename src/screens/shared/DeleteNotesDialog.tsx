@@ -1,7 +1,6 @@
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { yearOf } from '../../core/dates';
 import { entryOn } from '../../core/log';
-import { formatWeekdayAndDay, plural } from '../../core/wording';
+import { formatFullDate, plural } from '../../core/wording';
 import { useAppState } from '../../hooks/useAppStore';
 import type { DateKey } from '../../types/model';
 
@@ -21,7 +20,7 @@ export function DeleteNotesDialog({ dates, ...answers }: Props) {
       title={`Delete the ${plural(noted.length, 'note')} too?`}
       message={
         first && noted.length === 1
-          ? `${formatWeekdayAndDay(first)} ${yearOf(first)} has a note. Clearing the day deletes both.`
+          ? `${formatFullDate(first)} has a note. Clearing the day deletes both.`
           : `${noted.length} of these days have notes. Clearing the days deletes them.`
       }
       confirmLabel="Delete"

@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
-import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { useIsOpenTab } from '../../hooks/useIsOpenTab';
 import { useLayout } from '../../hooks/useLayout';
 import { hasStorageFault } from '../../storage/snapshot';
 import { SPACE } from '../../theme/scales';
+import { FeatureBanners, hasFeatureBanner } from './FeatureBanners';
 import { StorageBanners } from './StorageBanners';
 
 /**
@@ -13,12 +14,10 @@ import { StorageBanners } from './StorageBanners';
  * that they had, so that nothing moves under the finger: a new one lies over the cards meanwhile.
  */
 export const Notices = memo(function Notices({ steady }: { steady?: boolean }) {
-  const { openSystemSettings, dismissPermissionBanner } = useActions();
   const { width, height, gap, insets, titleHeight } = useLayout();
   const isOpenTab = useIsOpenTab();
   const storageFault = useAppState(hasStorageFault);
-  const permissionDenied = useAppState((state) => state.permissionDenied);
-  const hasBanner = storageFault || permissionDenied;
+  const hasBanner = useAppState(hasFeatureBanner) || storageFault;
   const [measured, setMeasured] = useState(0);
   const [room, setRoom] = useState(0);
   const needed = hasBanner ? measured : 0;
@@ -39,14 +38,7 @@ export const Notices = memo(function Notices({ steady }: { steady?: boolean }) {
       >
         {storageFault && <StorageBanners />}
         {!hasBanner && <Banner tone="done" title="Everything is saved" />}
-        {permissionDenied && (
-          <Banner
-            title="Notifications are off"
-            detail="Allow them for Dayperch, then switch the reminder on."
-            actions={[{ label: 'Open system settings', onPress: openSystemSettings }]}
-            onDismiss={dismissPermissionBanner}
-          />
-        )}
+        <FeatureBanners />
       </ScrollView>
     </>
   );

@@ -46,7 +46,7 @@ export const Figures = memo(function Figures({ source, range, summary }: Props) 
   if (summary?.total === 0) {
     return (
       <>
-        {range.end >= source.today && target}
+        {(range.end >= source.today || card?.mood === 'late') && target}
         <EmptyPeriod
           month={monthOf(isWithin(source.today, range) ? source.today : supportedPart(range).start)}
         />

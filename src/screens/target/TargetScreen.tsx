@@ -18,6 +18,7 @@ import {
   withPreset,
 } from '../../core/target/editing';
 import { automaticStart } from '../../core/target/windows';
+import { formatDay } from '../../core/wording';
 import { useActions } from '../../hooks/useAppStore';
 import { useDaySource } from '../../hooks/useDaySource';
 import { SPACE } from '../../theme/scales';
@@ -43,13 +44,17 @@ export function TargetScreen() {
   const [draft, setDraft] = useState<OfficeTarget>(saved ?? TARGET_PRESETS[0].target);
   const [chosen, choose] = useState<{ from: DateKey | undefined }>();
 
-  const target = tidyTarget(draft);
-  const changed = !saved || !isSameTarget(saved, target);
-  const fromFor = (value?: OfficeTarget) =>
-    chosen ? chosen.from : changeDate(source, 'officeTarget', value);
-  const patchFor = (value?: OfficeTarget) =>
-    changeRule(settings, 'officeTarget', value, fromFor(value));
-  const patch = changed ? patchFor(target) : {};
+  const changed = !saved || !isSameTarget(saved, draft);
+  // A new rule takes up the first day of the week as it is set now.
+  const isNewRule = !saved || !isSameTarget({ ...saved, start: draft.start }, draft);
+  const target = tidyTarget({
+    ...draft,
+    firstDayOfWeek: isNewRule ? undefined : saved.firstDayOfWeek,
+  });
+  const edit = (next: OfficeTarget) => setDraft({ ...next, firstDayOfWeek: saved?.firstDayOfWeek });
+  const from = chosen ? chosen.from : changeDate(source, 'officeTarget', target);
+  const patch = changed ? changeRule(settings, 'officeTarget', target, from) : {};
+  const offFrom = changeDate(source, 'officeTarget');
   const preview = targetCardFor(
     { ...source, settings: { ...settings, ...patch } },
     monthsFrom(monthOf(today)),
@@ -66,10 +71,10 @@ export function TargetScreen() {
         label="Presets"
         options={PRESETS}
         isChosen={(preset) => isSameTarget(withPreset(target, preset), target)}
-        onChoose={(preset) => setDraft(withPreset(target, preset))}
+        onChoose={(preset) => edit(withPreset(target, preset))}
       />
-      <AmountCard target={target} onChange={setDraft}>
-        {changed && <AppliesFrom from={fromFor(target)} onChange={(from) => choose({ from })} />}
+      <AmountCard target={target} onChange={edit}>
+        {changed && <AppliesFrom from={from} onChange={(date) => choose({ from: date })} />}
       </AmountCard>
       {preview && (
         <>
@@ -77,7 +82,7 @@ export function TargetScreen() {
           <TargetCard card={preview} testID="target-preview" />
         </>
       )}
-      <RulesCard target={target} automaticStart={automaticStart(source)} onChange={setDraft} />
+      <RulesCard target={target} automaticStart={automaticStart(source)} onChange={edit} />
       {settings.earlier?.officeTarget && (
         <Card title="Earlier targets">
           <EarlierValues rule="officeTarget" describe={describeTarget} />
@@ -88,8 +93,11 @@ export function TargetScreen() {
           label="Turn off target"
           look="plain"
           hue="danger"
-          onPress={() => save(patchFor())}
+          onPress={() => save(changeRule(settings, 'officeTarget', undefined, offFrom))}
         />
+      )}
+      {saved && offFrom && (
+        <Caption centered>{`Days before ${formatDay(offFrom)} would keep it.`}</Caption>
       )}
     </ModalScreen>
   );

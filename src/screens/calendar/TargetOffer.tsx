@@ -1,29 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { CloseButton } from '../../components/controls/IconButton';
 import { Tappable } from '../../components/controls/Tappable';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
-import { isEmpty } from '../../core/log';
-import { useActions, useAppState } from '../../hooks/useAppStore';
-import { areSettingsKnown } from '../../storage/snapshot';
+import { useActions } from '../../hooks/useAppStore';
 import { SPACE } from '../../theme/scales';
-
-/** The one piece of advice that Calendar has, if any. It waits for a mark, so that it never greets anyone. */
-export function useAdvice() {
-  const justMarked = useAppState(
-    (state) => state.message?.action === 'undo' && !isEmpty(state.log),
-  );
-  const [hasMarked, setHasMarked] = useState(false);
-  if (justMarked && !hasMarked) setHasMarked(true);
-  return useAppState((state) => {
-    const { officeTarget, targetOffered } = state.settings;
-    return hasMarked && areSettingsKnown(state) && !officeTarget && !targetOffered
-      ? 'target'
-      : undefined;
-  });
-}
 
 export function TargetOffer() {
   const navigation = useNavigation();
