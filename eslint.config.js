@@ -27,6 +27,27 @@ const layerZones = LAYERS.flatMap((layer, index) =>
   })),
 );
 
+// tsconfig.json rules out what is newer than ES2023, such as groupBy and the iterator helpers.
+const MISSING_IN_HERMES = [
+  'toSorted',
+  'groupBy',
+  'Segmenter',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+];
+const MISSING_ON_PHONES = [
+  'structuredClone',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
+  'Atomics',
+  'crypto',
+  'document',
+  'localStorage',
+];
+
 const refuseImports = (files, regex, message) => ({
   files,
   ignores: ['**/*.test.*'],
@@ -41,6 +62,14 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((name) => ({ property: name, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_ON_PHONES.map((name) => ({ name, message: 'A phone lacks it.' })),
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -40,6 +40,7 @@ export const TOURS = {
       .fill('03/04/2026,Home,Head office\n04/05/2026,Office,Depot');
     await stop('import-paste');
     await app.press('Preview');
+    await app.press('Day first');
     await app.text('What do these words mean?').waitFor();
     await stop('import-questions');
     await app.press('Column 2: Status');

@@ -83,11 +83,13 @@ test('android: a release has no network, backup, overlay or storage access', () 
   }
 });
 
-test('ios: no push entitlement, both themes, and scenes', () => {
+test('ios: no push or background work; both themes, scenes, and a status bar that screens set', () => {
   const info = read('ios/Dayperch/Info.plist');
   assert.doesNotMatch(read('ios/Dayperch/Dayperch.entitlements'), /aps-environment/);
   assert.match(info, /UIUserInterfaceStyle<\/key>\s*<string>Automatic/);
   assert.match(info, /UIApplicationSceneManifest/);
+  assert.match(info, /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/);
+  assert.doesNotMatch(info, /UIBackgroundModes/);
 });
 
 test('android: a move to a new phone carries the log, and the cloud gets nothing', () => {

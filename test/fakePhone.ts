@@ -143,19 +143,21 @@ export function createPhone(records = {}) {
             phone.pending.set(day, { at, text });
           }),
           showNow: call('showNow', (day) => void phone.delivered.add(day)),
-          cancelAll: call('cancelAll', () => phone.pending.clear()),
+          pending: call('pending', () => [...phone.pending].map(([day, { at }]) => ({ day, at }))),
+          cancel: call('cancel', (day) => void phone.pending.delete(day)),
           dismissDelivered: call('dismissDelivered', (isAnswered) => {
             phone.delivered.forEach((day) => isAnswered(day) && phone.delivered.delete(day));
           }),
           onResponse(listener) {
             phone.tapReminder = listener;
             if (phone.launchedBy) listener(phone.launchedBy);
-            return () => undefined;
           },
         },
         device: {
           tapFeedback: () => void phone.calls.push('tapFeedback'),
           uses24Hours: () => !phone.twelveHours,
+          hasScreenReader: () => false,
+          firstDayOfWeek: () => 1,
           country: () => phone.country ?? 'GB',
           applyTheme: (mode) => void phone.calls.push(`applyTheme ${mode}`),
           hideSplash: () => void phone.calls.push('hideSplash'),

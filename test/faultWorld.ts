@@ -16,7 +16,7 @@ async function probe(phone, months) {
     onReveal() {},
     onReplace() {},
   });
-  for (const month of months) await logbook.loadMonth(month);
+  await logbook.loadMonths(months);
   return plainDays(allEntries(log));
 }
 

@@ -1,4 +1,4 @@
-// Stands in for expo-notifications, and rejects or drops what the library rejects or drops.
+// Stands in for expo-notifications and expo-task-manager, and rejects or drops what they do.
 import { Platform } from 'react-native';
 
 export const AndroidImportance = { NONE: 2, HIGH: 6 };
@@ -19,12 +19,41 @@ export const system = {
       tray: [],
       listeners: new Set(),
       lastResponse: null,
+      definedTasks: new Map(),
+      registeredTasks: new Set(),
     });
   },
-  tap(actionIdentifier) {
-    const response = { actionIdentifier, notification: system.tray[0] };
-    system.lastResponse = response;
+  /** Shows the reminder that is due first. */
+  deliver() {
+    const [request] = [...system.pending.values()].sort((a, b) => a.trigger.date - b.trigger.date);
+    system.pending.delete(request.identifier);
+    system.tray.push({ request, date: Date.now() });
+  },
+
+  /** The app's process ends. */
+  closeApp() {
+    system.listeners.clear();
+    system.definedTasks.clear();
+  },
+
+  /** Android's task gets a button's response raw, and the listeners get it too. */
+  async tap(actionIdentifier) {
+    const [notification] = system.tray;
+    const { data, ...content } = notification.request.content;
+    const button = system.categories
+      .get(content.categoryIdentifier)
+      .find(({ identifier }) => identifier === actionIdentifier);
+    const response = (system.lastResponse = { actionIdentifier, notification });
     system.listeners.forEach((listener) => listener(response));
+    if (!android || button?.options.opensAppToForeground !== false) return;
+    const request = {
+      ...notification.request,
+      content: { ...content, dataString: JSON.stringify(data) },
+    };
+    for (const name of system.registeredTasks)
+      await system.definedTasks.get(name)?.({
+        data: { actionIdentifier, notification: { ...notification, request } },
+      });
   },
 };
 
@@ -32,7 +61,9 @@ export const setNotificationHandler = (given) => void (handler = given);
 export const setNotificationChannelAsync = async (id, channel) => system.channels.set(id, channel);
 export const getNotificationChannelAsync = async (id) => system.channels.get(id) ?? null;
 export const getPermissionsAsync = async () => ({ status: system.status });
-export const cancelAllScheduledNotificationsAsync = async () => system.pending.clear();
+export const getAllScheduledNotificationsAsync = async () => [...system.pending.values()];
+export const cancelScheduledNotificationAsync = async (id) => void system.pending.delete(id);
+export const defineTask = (name, task) => void system.definedTasks.set(name, task);
 export const getPresentedNotificationsAsync = async () => system.tray;
 export const getLastNotificationResponse = () => system.lastResponse;
 export const clearLastNotificationResponse = () => void (system.lastResponse = null);
@@ -68,4 +99,9 @@ export async function dismissNotificationAsync(identifier) {
 export function addNotificationResponseReceivedListener(listener) {
   system.listeners.add(listener);
   return { remove: () => system.listeners.delete(listener) };
+}
+
+export async function registerTaskAsync(name) {
+  if (!system.definedTasks.has(name)) throw new Error('The task is not defined');
+  system.registeredTasks.add(name);
 }

@@ -15,3 +15,16 @@ export function enterZone(zone) {
   const hour = moment.toLocaleString('en-GB', { timeZone: zone, hour: 'numeric' });
   expect(moment.getHours()).toBe(Number(hour));
 }
+
+/** As under Hermes, the new zone shows only after more offsets were asked for than its cache holds. */
+export function flyTo(zone) {
+  const { getTimezoneOffset } = Date.prototype;
+  const asked = new Set();
+  const spy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function () {
+    if (asked.add(this.getUTCFullYear()).size > 32) {
+      spy.mockRestore();
+      enterZone(zone);
+    }
+    return getTimezoneOffset.call(this);
+  });
+}

@@ -8,6 +8,16 @@ export const device: Device = {
   uses24Hours: () =>
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
 
+  // A page cannot tell.
+  hasScreenReader: () => false,
+
+  firstDayOfWeek() {
+    const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(
+      navigator.language,
+    );
+    return locale.getWeekInfo?.().firstDay === 7 ? 0 : 1;
+  },
+
   country: () => new Intl.Locale(navigator.language).region,
 
   applyTheme(mode, background) {

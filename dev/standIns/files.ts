@@ -26,7 +26,8 @@ function folderNamed(folderName: string): Folder {
 
   return {
     async list() {
-      const names = await Array.fromAsync((await directory()).keys());
+      const names: string[] = [];
+      for await (const name of (await directory()).keys()) names.push(name);
       return (await Promise.all(names.map(open))).map(describe);
     },
     read: async (name) => describe(await open(name)).bytes(),

@@ -62,19 +62,18 @@ export const notifier: Notifier = {
 
   async schedule(reminder, text) {
     const others = tray.getState().pending.filter(({ day }) => day !== reminder.day);
-    tray.setState({ pending: [...others, { ...reminder, text }] });
+    tray.setState({ pending: [...others, { ...reminder, text }].sort((a, b) => +a.at - +b.at) });
   },
 
   showNow: async (day, text) => tray.setState({ delivered: { day, text } }),
-  cancelAll: async () => tray.setState({ pending: [] }),
+  pending: async () => tray.getState().pending,
+  cancel: async (day) =>
+    tray.setState(({ pending }) => ({ pending: pending.filter((other) => other.day !== day) })),
 
   async dismissDelivered(isAnswered) {
     const { delivered } = tray.getState();
     if (delivered && isAnswered(delivered.day)) tray.setState({ delivered: null });
   },
 
-  onResponse(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  onResponse: (listener) => void listeners.add(listener),
 };

@@ -6,6 +6,8 @@ export const LAST_DATE = `${LAST_YEAR}-12-31`;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_RANGE_DAYS = 366;
 export const UNDO_MS = 5000;
+/** With a screen reader, the message has to be heard and the button found. */
+export const SPOKEN_UNDO_MS = 20_000;
 /** Two taps this close together are one. */
 export const DOUBLE_TAP_MS = 300;
 export const MISSED_DAY_WINDOW = 7;

@@ -10,6 +10,16 @@ const MONTH_NAMES =
 
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
+const MONTH_FIRST_COUNTRIES = 'US CA PH PR GU VI AS MP FM MH CN TW JP KR HU LT MN'.split(' ');
+let monthFirst = false;
+
+/** Puts the day and month of every date below in a region's order. The examples have the day first. */
+export function writeDatesFor(country = '') {
+  monthFirst = MONTH_FIRST_COUNTRIES.includes(country);
+}
+
+const joined = (...parts: (string | number)[]) => parts.join(monthFirst ? ', ' : ' ');
+
 type Width = 'long' | 'short';
 
 const cut = (name = '', width: Width) => (width === 'short' ? name.slice(0, 3) : name);
@@ -26,24 +36,30 @@ export const formatMonth = (month: MonthKey, width?: Width) =>
 
 /** "18 March" */
 export const formatDay = (date: DateKey, width?: Width) =>
-  `${dayNumberOf(date)} ${monthName(date, width)}`;
+  monthFirst
+    ? `${monthName(date, width)} ${dayNumberOf(date)}`
+    : `${dayNumberOf(date)} ${monthName(date, width)}`;
 
 /** "18 March 2027" */
 export const formatDate = (date: DateKey, width?: Width) =>
-  `${formatDay(date, width)} ${yearOf(date)}`;
+  joined(formatDay(date, width), yearOf(date));
 
 /** "Thursday 18 March" */
 export const formatWeekdayAndDay = (date: DateKey, width?: Width) =>
-  `${weekdayName(weekdayOf(date), width)} ${formatDay(date, width)}`;
+  joined(weekdayName(weekdayOf(date), width), formatDay(date, width));
 
 /** "Thursday 18 March 2027" */
 export const formatFullDate = (date: DateKey, width?: Width) =>
-  `${formatWeekdayAndDay(date, width)} ${yearOf(date)}`;
+  joined(formatWeekdayAndDay(date, width), yearOf(date));
 
 /** "1 – 31 March 2027", or "5 Jan – 30 Oct 2026" across months. */
 export function formatRange({ start, end }: DateRange): string {
   if (start === end) return formatDate(start);
-  if (monthOf(start) === monthOf(end)) return `${dayNumberOf(start)} – ${formatDate(end)}`;
+  if (monthOf(start) === monthOf(end)) {
+    return monthFirst
+      ? joined(`${formatDay(start)} – ${dayNumberOf(end)}`, yearOf(end))
+      : `${dayNumberOf(start)} – ${formatDate(end)}`;
+  }
   const from = yearOf(start) === yearOf(end) ? formatDay : formatDate;
   return `${from(start, 'short')} – ${formatDate(end, 'short')}`;
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useMemo, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { useAppState, useServices } from '../hooks/useAppStore';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { AllowanceSheet } from '../screens/allowances/AllowanceSheet';
@@ -66,7 +67,11 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: reduceMotion ? 'none' : 'default',
+          ...(Platform.OS === 'ios' && { statusBarStyle: theme.dark ? 'light' : 'dark' }),
+        }}
       >
         <Stack.Group screenLayout={baseLayer}>
           {isNewUser ? (

@@ -1,9 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { CoverContext } from '../components/feedback/CoverContext';
+import { CoverContext, type OpenDialog } from '../components/feedback/CoverContext';
 import { TapShield } from '../components/gestures/TapShield';
+import { useAppState } from '../hooks/useAppStore';
 
 /**
  * Wraps each screen of the stack. It lifts the screen above the keyboard and gives it its own
@@ -12,8 +20,9 @@ import { TapShield } from '../components/gestures/TapShield';
  */
 export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: boolean }>) {
   const navigation = useNavigation();
-  const [underDialog, setUnderDialog] = useState(false);
-  const covered = !useIsFocused() || underDialog;
+  const [dialog, setDialog] = useState<OpenDialog>();
+  const answered = useAppState((state) => state.answeredReminder);
+  const covered = !useIsFocused() || dialog !== undefined;
   // Shutting a screen off restyles all of it, so that waits until what covers it has painted.
   const shut = useDeferredValue(covered) && covered;
   const [hasChanged, setHasChanged] = useState(modal);
@@ -25,12 +34,18 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
     if (!covered) (lastFocused.current ?? (modal ? content.current : null))?.focus();
   }, [covered, modal]);
 
+  // What a dialog asked about may have changed with the answer.
+  const cancelDialog = useEffectEvent(() => dialog?.cancel());
+  useEffect(() => cancelDialog(), [answered]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
         <Portal.Host>
           <View
             ref={content}
+            // Hiding a flattened view would move its children, a tab's fragment among them, to a new parent.
+            collapsable={false}
             tabIndex={-1}
             inert={shut}
             aria-hidden={shut}
@@ -40,7 +55,7 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
             }
             style={styles.fill}
           >
-            <CoverContext value={setUnderDialog}>{children}</CoverContext>
+            <CoverContext value={setDialog}>{children}</CoverContext>
           </View>
         </Portal.Host>
         {hasChanged && <TapShield key={String(covered)} />}

@@ -5,6 +5,7 @@ import { useAppState } from '../hooks/useAppStore';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import { openedReminder } from '../store/state';
 import type { StackRoutes, TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
 
@@ -15,11 +16,11 @@ const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
 );
 
 export function Tabs({ navigation }: NativeStackScreenProps<StackRoutes, 'Tabs'>) {
-  const openedReminder = useAppState((state) => state.openedReminder);
+  const opened = useAppState(openedReminder);
 
   useEffect(() => {
-    if (openedReminder) navigation.popTo('Tabs', { screen: 'Calendar' });
-  }, [navigation, openedReminder]);
+    if (opened) navigation.popTo('Tabs', { screen: 'Calendar' });
+  }, [navigation, opened]);
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -43,16 +43,17 @@ export const files: Files = {
 
   async pick() {
     // Android labels CSV files in many ways, so no type is ruled out.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     const asset = assets?.[0];
     if (!asset) return null;
-    const copy = new File(asset.uri);
+    const file = new File(asset.uri);
     return {
       name: asset.name,
-      size: copy.size,
-      bytes: () => copy.bytes(),
+      size: file.size || asset.size || null,
+      bytes: () => file.bytes(),
       release() {
-        if (copy.exists) copy.delete();
+        // iOS hands over a copy. Android hands over the user's original.
+        if (Platform.OS === 'ios' && file.exists) file.delete();
       },
     };
   },

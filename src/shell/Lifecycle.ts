@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useActions, useAppState, useServices } from '../hooks/useAppStore';
+import { useActions, useAppState } from '../hooks/useAppStore';
 import { useSettled } from '../hooks/useSettled';
-import { MINUTE_MS } from '../store/state';
+import { MINUTE_MS } from '../store/clock';
 
-/** Tells the store about time passing, the app coming and going, and reminders being tapped. */
+/** Tells the store about time passing, and the app coming and going. */
 export function Lifecycle() {
   const actions = useActions();
-  const { notifier } = useServices();
   const painted = useSettled();
   useAnnouncement(useAppState((state) => state.message?.text));
 
@@ -21,13 +20,11 @@ export function Lifecycle() {
     const appState = AppState.addEventListener('change', (status) => {
       void (status === 'active' ? actions.enterForeground() : actions.leaveForeground());
     });
-    const stopListening = notifier.onResponse(actions.answerReminder);
     return () => {
       clearInterval(timer);
       appState.remove();
-      stopListening();
     };
-  }, [actions, notifier]);
+  }, [actions]);
 
   return null;
 }

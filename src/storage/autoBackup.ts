@@ -53,6 +53,10 @@ export function createAutoBackup(place: BackupPlace) {
       ...files.filter((file) => file.id !== id),
       { id, date: toDateKey(now), days: entries.length },
     ]);
+    // A fuller file that the user has deleted must not push out the fullest that is left.
+    for (const file of there) {
+      if (file.days > entries.length && !(await succeeds(place.read(file.id)))) there.delete(file);
+    }
     const kept = backupsToKeep([...there]);
     for (const file of there) {
       if (!kept.includes(file) && (await succeeds(place.remove(file.id)))) there.delete(file);

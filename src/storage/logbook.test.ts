@@ -110,7 +110,7 @@ describe('settings', () => {
     const app = await runStore(phone);
     await outcomeOf(app.updateSettings({ firstDayOfWeek: 0 }));
     await outcomeOf(app.updateSettings({ workdays: [1, 2, 3, 4, 5, 6] }));
-    expect(phone.callsTo(/setItem|cancelAll/)).toEqual([]);
+    expect(phone.callsTo(/setItem|pending/)).toEqual([]);
     phone.heal();
     await outcomeOf(app.retryStorage());
     expect(JSON.parse(phone.records.get('settings'))).toMatchObject({
@@ -124,7 +124,7 @@ describe('settings', () => {
   test('that are damaged are copied before they are written', async () => {
     const phone = createPhone({ settings: '{"themeMo' });
     const app = await runStore(phone);
-    expect([app.state().damaged, phone.callsTo(/cancelAll/)]).toEqual([['settings'], []]);
+    expect([app.state().damaged, phone.callsTo(/pending/)]).toEqual([['settings'], []]);
     await outcomeOf(app.updateSettings({ themeMode: 'dark' }));
     expect(phone.records.get('damaged:settings:1')).toBe('{"themeMo');
     expect(app.state().settings.onboardingDone).toBe(true);

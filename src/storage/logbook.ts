@@ -64,8 +64,15 @@ export function createLogbook(
     return save();
   }
 
-  /** Saves, then refreshes the safety copy. */
-  const secure = () => succeeds(enqueue(() => readThenWrite().then(safetyCopy.refresh)));
+  /** Saves, then refreshes the safety copy. It waits for no timer, since those sleep in the background. */
+  const secure = () =>
+    succeeds(
+      enqueue(async () => {
+        await readThenWrite();
+        await reader.load(reader.unreadKeys());
+        await safetyCopy.refresh();
+      }),
+    );
 
   return {
     exportFolder,
@@ -82,7 +89,9 @@ export function createLogbook(
       memory.update({ ready: true });
     },
 
-    loadMonth: (month: MonthKey) => load([keyOfMonth(month)]),
+    save,
+    whenIdle: () => enqueue(async () => undefined),
+    loadMonths: (months: readonly MonthKey[]) => load(months.map(keyOfMonth)),
 
     /** Whether the log, with these changes, could still come back from its own backup. */
     hasRoomFor(changes: Changes) {

@@ -1,6 +1,7 @@
 import { monthOf, monthsOf, shiftMonth } from '../core/dates';
 import { monthsFrom } from '../core/periods';
 import { rangeOfWindow, runOf } from '../core/target/windows';
+import { writeDatesFor } from '../core/wording';
 import { createLogbook } from '../storage/logbook';
 import type { DateKey, MonthKey, Settings } from '../types/model';
 import type { Services } from '../types/services';
@@ -28,6 +29,7 @@ function firstMonths({ officeTarget, firstDayOfWeek }: Settings, today: DateKey)
 
 /** Builds the app's state and actions on the given services, and starts reading storage. */
 export function createAppStore(services: Services) {
+  writeDatesFor(services.device.country());
   const state = createState();
   // The one place where storage's results become state.
   const logbook = createLogbook(services, {
@@ -40,6 +42,7 @@ export function createAppStore(services: Services) {
   const reminders = createReminders({
     state,
     logbook,
+    steps,
     notifier: services.notifier,
     markDays: entryActions.markDays,
   });
@@ -61,7 +64,6 @@ export function createAppStore(services: Services) {
     restoreSafetyCopy: logbook.restoreSafetyCopy,
     discardSafetyCopy: logbook.discardSafetyCopy,
     refreshToday: () => refreshToday(state),
-    answerReminder: reminders.answer,
 
     /** Runs once the first screen has painted, and on each return to the app. */
     async enterForeground() {
@@ -73,7 +75,12 @@ export function createAppStore(services: Services) {
     leaveForeground: () => logbook.secure().then(autoBackup.runAutoBackup),
   };
 
-  void logbook.start((settings) => firstMonths(settings, state.getState().today));
+  const started = logbook.start((settings) => firstMonths(settings, state.getState().today));
+  services.notifier.onResponse(async (response) => {
+    await started;
+    await reminders.answer(response);
+    if (response.inBackground) await actions.leaveForeground();
+  });
   return { state, actions, services };
 }
 

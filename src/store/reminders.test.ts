@@ -12,7 +12,7 @@ test('marking today cancels its reminder and clears the tray, without delaying t
   phone.delivered.add('2027-03-17').add('2027-03-18');
   phone.calls.length = 0;
   app.toggleDay('2027-03-18', 'WFO');
-  expect(phone.callsTo(/cancelAll/)).toEqual([]);
+  expect(phone.callsTo(/cancel/)).toEqual([]);
   await settle();
   expect([pending()[0], pending().length, [...phone.delivered]]).toEqual([
     '2027-03-19',
@@ -32,7 +32,7 @@ test('a change that leaves the plan as it is schedules nothing', async () => {
   phone.calls.length = 0;
   app.toggleDay('2027-03-01', 'WFO');
   await settle();
-  expect(phone.callsTo(/cancelAll|schedule/)).toEqual([]);
+  expect(phone.callsTo(/cancel|schedule/)).toEqual([]);
 });
 
 test('opened at 19:00, 14 are pending and none is past', async () => {
@@ -62,7 +62,8 @@ test('across Sydney’s clock change every reminder is at 18:00, and after trave
 });
 
 test('one failed call does not drop the rest, and the next run mends it', async () => {
-  const { phone, app, pending } = await remindedApp();
+  const { phone, app } = await remindedApp();
+  const pending = () => [...phone.pending.values()].filter(({ at }) => at.getHours() === 17);
   phone.fail(/schedule/, 1);
   await outcomeOf(app.updateSettings({ reminderTime: '17:00' }));
   expect(pending()).toHaveLength(13);
@@ -85,8 +86,8 @@ test('a revoked permission turns the reminder off on return, without a prompt', 
 describe('a reminder’s button', () => {
   test('marks the reminder’s own day, with Undo', async () => {
     setClock('2027-03-11T08:00');
-    const { app } = await remindedApp();
-    await outcomeOf(app.answerReminder({ day: '2027-03-10', status: 'WFO' }));
+    const { phone, app } = await remindedApp();
+    await outcomeOf(phone.tapReminder({ day: '2027-03-10', status: 'WFO' }));
     expect(app.entries()).toMatchObject([{ date: '2027-03-10', status: 'WFO' }]);
     expect(app.state().message.text).toBe('Yesterday marked as work from office');
   });
@@ -98,10 +99,22 @@ describe('a reminder’s button', () => {
       const phone = phoneWith([marked]);
       phone.fail(/getItem entries/);
       const app = await runStore(phone);
-      await outcomeOf(app.answerReminder({ day: marked.date, status }));
+      await outcomeOf(phone.tapReminder({ day: marked.date, status }));
       phone.heal();
-      await outcomeOf(app.answerReminder({ day: marked.date, status }));
+      await outcomeOf(phone.tapReminder({ day: marked.date, status }));
       expect(app.entries()).toEqual([marked]);
     },
   );
+});
+
+test('a call that hangs blocks no later one', async () => {
+  const { phone, app, pending } = await remindedApp();
+  phone.delay = (call, day) => (call === 'cancel' && day === '2027-03-18' ? 1e9 : 0);
+  app.markDays(['2027-03-18', '2027-03-19'], 'WFO');
+  await settle(6000);
+  expect([
+    pending().includes('2027-03-19'),
+    pending().length,
+    app.state().schedulingFailed,
+  ]).toEqual([false, 15, true]);
 });

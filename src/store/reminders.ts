@@ -1,93 +1,67 @@
+import { STATUS_INFO } from '../constants/statuses';
 import { monthOf } from '../core/dates';
-import { isMonthKnown } from '../core/day';
-import { entryOn } from '../core/log';
-import { planReminders, REMINDER_TEXT } from '../core/reminderPlan';
+import { dayOn } from '../core/day';
+import { REMINDER_TEXT } from '../core/reminderPlan';
+import { capitalize, formatRelativeDay } from '../core/wording';
 import type { Logbook } from '../storage/logbook';
-import { createQueue, pause, succeeds } from '../storage/queue';
-import { areSettingsKnown } from '../storage/snapshot';
+import { succeeds } from '../storage/queue';
+import type { DateKey, Status } from '../types/model';
 import type { Notifier, ReminderResponse } from '../types/services';
 import type { EntryActions } from './entryActions';
-import type { StateStore } from './state';
+import { createReminderSchedule } from './reminderSchedule';
+import { refreshToday, type StateStore } from './state';
+import type { Steps } from './steps';
 
 interface Parts {
   state: StateStore;
   notifier: Notifier;
   logbook: Logbook;
+  steps: Steps;
   markDays: EntryActions['markDays'];
 }
 
-/** The one place that applies the reminder plan and answers reminders. */
-export function createReminders({ state, notifier, logbook, markDays }: Parts) {
-  const enqueue = createQueue();
-  /** The plan that the phone is known to hold, as text. */
-  let applied: string | undefined;
-  let waiting = false;
+/** The reminder's permission, and what its taps and buttons do. */
+export function createReminders({ state, notifier, logbook, steps, markDays }: Parts) {
+  const schedule = createReminderSchedule(state, logbook, notifier);
 
   function refuse() {
     state.setState({ permissionDenied: true });
     void logbook.changeSettings({ reminderEnabled: false });
   }
 
-  async function applyPlan() {
+  /** A button never overwrites, so a day that cannot be checked is left alone. */
+  async function pressButton(date: DateKey, status: Status) {
     const current = state.getState();
-    if (current.history !== 'loaded' || !areSettingsKnown(current)) return;
-    const plan = planReminders(current, new Date());
-    const wanted = JSON.stringify(plan);
-    if (wanted !== applied) {
-      applied = wanted;
-      const results = [await succeeds(notifier.cancelAll())];
-      for (const reminder of plan) {
-        results.push(await succeeds(notifier.schedule(reminder, REMINDER_TEXT)));
-      }
-      if (results.includes(false)) applied = undefined;
-    }
-    await succeeds(notifier.dismissDelivered((day) => Boolean(entryOn(current.log, day))));
+    const { known, entry } = dayOn(current, date);
+    const name = capitalize(formatRelativeDay(date, current.today));
+    if (!known) return steps.say(`${name} was left as it is, since it couldn't be read`);
+    if (!entry) return markDays([date], status);
+    steps.say(`${name} is already marked as ${STATUS_INFO[entry.status].words}`);
+    // An earlier press may have marked it and failed to save.
+    await logbook.save();
   }
-
-  /** Changes that arrive together share one run, which starts after the tap has painted. */
-  function replan() {
-    if (waiting) return;
-    waiting = true;
-    void enqueue(async () => {
-      await pause();
-      waiting = false;
-      await applyPlan();
-    });
-  }
-
-  state.subscribe((now, before) => {
-    if (now.settings !== before.settings) applied = undefined;
-    const inputs = [
-      'log',
-      'settings',
-      'today',
-      'history',
-      'unreadable',
-      'damaged',
-      'safetyOffer',
-    ] as const;
-    if (inputs.some((input) => now[input] !== before[input])) replan();
-  });
 
   return {
     /** For the start and each return: the zone or the permission may have changed unannounced. */
     async refresh() {
-      applied = undefined;
-      replan();
+      schedule.applySoon();
       if (!state.getState().settings.reminderEnabled && !state.getState().permissionDenied) return;
       const allowed = await notifier.hasPermission().catch(() => undefined);
       if (allowed) state.setState({ permissionDenied: false });
       else if (allowed === false && state.getState().settings.reminderEnabled) refuse();
     },
 
-    async answer({ day, status }: ReminderResponse) {
-      const month = monthOf(day);
-      await logbook.loadMonth(month);
-      const current = state.getState();
-      // A button never overwrites, so a day that cannot be checked is left alone.
-      const isUnmarked = !entryOn(current.log, day) && isMonthKnown(current, month);
-      if (status && isUnmarked) markDays([day], status);
-      state.setState({ openedReminder: { day } });
+    async answer(response: ReminderResponse) {
+      const { day, status } = response;
+      refreshToday(state);
+      // With the app closed nothing else reads the months that the next reminders fall in.
+      await logbook.loadMonths([
+        monthOf(day),
+        ...[...state.getState().unreadMonths].filter((month) => month > day),
+      ]);
+      if (status) await pressButton(day, status);
+      state.setState({ answeredReminder: response });
+      await schedule.apply();
     },
 
     actions: {
@@ -100,6 +74,7 @@ export function createReminders({ state, notifier, logbook, markDays }: Parts) {
         state.setState({ permissionDenied: false });
         void logbook.changeSettings({ reminderEnabled: true });
       },
+      retryScheduling: schedule.apply,
       sendTestReminder: () => notifier.showNow(state.getState().today, REMINDER_TEXT),
       openSystemSettings: () => succeeds(notifier.openSystemSettings()),
       dismissPermissionBanner: () => state.setState({ permissionDenied: false }),

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
-import { toDateKey } from '../core/dates';
 import { FIRST_SNAPSHOT, type Snapshot } from '../storage/snapshot';
-import type { DateKey, FillMode } from '../types/model';
+import type { DateKey, FillMode, Reminder } from '../types/model';
+import type { ReminderResponse } from '../types/services';
+import { readClock } from './clock';
 
 /** What the snackbar says, and offers. A new object each time. */
 export interface Message {
@@ -22,18 +23,14 @@ export interface AppState extends Snapshot {
   permissionDenied: boolean;
   /** A restored backup had the reminder on. */
   reminderOffered: boolean;
-  /** The last reminder that the user opened. A new object for each tap. */
-  openedReminder: { day: DateKey } | null;
+  /** What the phone itself says that it will show, soonest first. */
+  scheduled: readonly Reminder[];
+  schedulingFailed: boolean;
+  /** The last reminder that the user answered. A new object for each tap. */
+  answeredReminder: ReminderResponse | null;
 }
 
 export type StateStore = StoreApi<AppState>;
-
-export const MINUTE_MS = 60_000;
-
-export function readClock() {
-  const now = new Date();
-  return { today: toDateKey(now), minute: Math.floor(now.getTime() / MINUTE_MS) * MINUTE_MS };
-}
 
 export const createState = (): StateStore =>
   createStore<AppState>(() => ({
@@ -44,7 +41,9 @@ export const createState = (): StateStore =>
     fillPreview: null,
     permissionDenied: false,
     reminderOffered: false,
-    openedReminder: null,
+    scheduled: [],
+    schedulingFailed: false,
+    answeredReminder: null,
   }));
 
 /** Reads the clock afresh, and gives today's date. */
@@ -54,3 +53,7 @@ export function refreshToday(state: StateStore) {
   if (clock.today !== today || clock.minute !== minute) state.setState(clock);
   return clock.today;
 }
+
+/** The last reminder, if answering it brought the user into the app. */
+export const openedReminder = ({ answeredReminder }: AppState) =>
+  answeredReminder?.inBackground ? null : answeredReminder;

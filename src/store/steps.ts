@@ -1,4 +1,4 @@
-import { UNDO_MS } from '../constants/limits';
+import { SPOKEN_UNDO_MS, UNDO_MS } from '../constants/limits';
 import { describeOverruns } from '../core/allowances';
 import { describeUndo } from '../core/changeWording';
 import { isSupportedDate } from '../core/dates';
@@ -27,12 +27,13 @@ export function createSteps(state: StateStore, logbook: Logbook, device: Device)
   const canStepBack = () => keptFrom !== undefined && done.length > keptFrom;
 
   function say(text: string, action?: Message['action']) {
+    const lasts = device.hasScreenReader() ? SPOKEN_UNDO_MS : UNDO_MS;
     state.setState({
-      message: { text, action, expiresAt: Date.now() + UNDO_MS },
+      message: { text, action, expiresAt: Date.now() + lasts },
       canStepBack: canStepBack(),
     });
     clearTimeout(timer);
-    timer = setTimeout(() => state.setState({ message: null }), UNDO_MS);
+    timer = setTimeout(() => state.setState({ message: null }), lasts);
   }
 
   function take(step: Step) {

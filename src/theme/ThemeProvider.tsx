@@ -1,7 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import type { Settings } from '../types/model';
 import type { Device } from '../types/services';
@@ -42,7 +42,8 @@ export function ThemeProvider({ mode, accent, statusColors, device, children }: 
         <PaperProvider theme={paperTheme}>
           {/* PaperProvider resets a custom theme's animation scale; this puts it back. */}
           <PaperThemeProvider theme={paperTheme}>
-            <StatusBar style={dark ? 'light' : 'dark'} />
+            {/* On iOS the navigator sets it. */}
+            {Platform.OS === 'android' && <StatusBar style={dark ? 'light' : 'dark'} />}
             <NavigationBar style={dark ? 'light' : 'dark'} />
             {children}
           </PaperThemeProvider>

@@ -12,6 +12,8 @@ export interface KeyValueStorage {
 export interface ReminderResponse {
   day: DateKey;
   status?: Status;
+  /** The app stayed closed. */
+  inBackground?: boolean;
 }
 
 export interface Notifier {
@@ -22,11 +24,13 @@ export interface Notifier {
   /** Replaces a pending reminder for the same day. */
   schedule(reminder: Reminder, text: string): Promise<void>;
   showNow(day: DateKey, text: string): Promise<void>;
-  /** Leaves delivered reminders in the tray. */
-  cancelAll(): Promise<void>;
+  /** On Android that can include one whose time has passed. */
+  pending(): Promise<Reminder[]>;
+  /** Leaves a delivered reminder in the tray. */
+  cancel(day: DateKey): Promise<void>;
   dismissDelivered(isAnswered: (day: DateKey) => boolean): Promise<void>;
-  /** Reports each tap once, the one that launched the app included. Returns an unsubscribe. */
-  onResponse(listener: (response: ReminderResponse) => void): () => void;
+  /** Reports each tap once, the one that launched the app included. A closed app runs until the listener is done. */
+  onResponse(listener: (response: ReminderResponse) => Promise<void>): void;
 }
 
 export interface ReadableFile {
@@ -106,7 +110,9 @@ export interface DateTimeInputProps {
 
 export interface Device {
   tapFeedback(): void;
+  hasScreenReader(): boolean;
   uses24Hours(): boolean;
+  firstDayOfWeek(): 0 | 1;
   /** The phone's region, such as `US`. */
   country(): string | undefined;
   /** Themes what the system draws: the window, the keyboard and the pickers. */

@@ -61,6 +61,7 @@ export interface UnknownWord {
 
 export interface Column {
   name: string;
+  isHeaded: boolean;
   /** Its first text, or empty if it has none. */
   example: string;
   role: Role;

@@ -32,9 +32,9 @@ export async function rest(change = () => undefined) {
   for (let round = 0; round < 3; round++) await act(() => settle(150));
 }
 
-export async function runApp(phone) {
+export async function runApp(phone, adapters = {}) {
   AppState.addEventListener.mockClear();
-  const store = createAppStore({ ...phone.launch(), DateTimeInput });
+  const store = createAppStore({ ...phone.launch(), DateTimeInput, ...adapters });
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <App store={store} />

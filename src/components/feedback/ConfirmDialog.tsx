@@ -1,7 +1,8 @@
-import { useContext, useEffect, type PropsWithChildren } from 'react';
+import { useContext, useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
+import { useReaderFocus } from '../../hooks/useReaderFocus';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
@@ -28,10 +29,13 @@ export function ConfirmDialog(props: Props) {
   const { width } = useLayout();
   const cover = useContext(CoverContext);
 
+  const heading = useReaderFocus();
+  const cancel = useEffectEvent(onCancel);
+
   useEffect(() => {
     Keyboard.dismiss();
-    cover(true);
-    return () => cover(false);
+    cover({ cancel: () => cancel() });
+    return () => cover(undefined);
   }, [cover]);
 
   return (
@@ -51,7 +55,7 @@ export function ConfirmDialog(props: Props) {
           style={styles.body}
         >
           <FormScroll contentContainerStyle={styles.words}>
-            <Text role="heading" variant="heading">
+            <Text ref={heading} role="heading" variant="heading">
               {title}
             </Text>
             <Text tone="muted">{message}</Text>

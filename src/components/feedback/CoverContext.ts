@@ -1,4 +1,6 @@
 import { createContext } from 'react';
 
-/** A dialog calls this with true while it is open. */
-export const CoverContext = createContext<(covered: boolean) => void>(() => undefined);
+export type OpenDialog = { cancel(): void } | undefined;
+
+/** A dialog tells its screen here when it opens and closes. */
+export const CoverContext = createContext<(dialog: OpenDialog) => void>(() => undefined);

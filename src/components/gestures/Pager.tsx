@@ -4,6 +4,7 @@ import {
   useMemo,
   useRef,
   useState,
+  type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
@@ -26,6 +27,32 @@ interface Props {
 const NUDGE = 40;
 
 const around = (index: number) => [index - 1, index, index + 1];
+
+interface PageProps extends PropsWithChildren {
+  offset: Animated.Value;
+  place: number;
+  width: number;
+  current: boolean;
+  swiping: boolean;
+}
+
+/** Each page moves by itself: TalkBack's touch does not reach a child outside its parent's bounds. */
+function Page({ offset, place, width, current, swiping, children }: PageProps) {
+  const translateX = useMemo(() => Animated.add(offset, place), [offset, place]);
+  return (
+    <Animated.View
+      collapsable={false}
+      aria-hidden={!current}
+      style={[
+        { width, transform: [{ translateX }] },
+        !current && styles.beside,
+        !current && !swiping && styles.hidden,
+      ]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
 
 /**
  * Pages that follow the finger. The two neighbours are drawn, hidden, once a page has painted,
@@ -90,21 +117,18 @@ export function Pager({
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={[styles.window, { width }]}>
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          {pages.map((page) => (
-            <View
-              key={page}
-              aria-hidden={page !== index}
-              style={[
-                { width, left: (page - origin) * width },
-                page !== index && styles.beside,
-                page !== index && swipe === 'none' && styles.hidden,
-              ]}
-            >
-              {renderPage(page)}
-            </View>
-          ))}
-        </Animated.View>
+        {pages.map((page) => (
+          <Page
+            key={page}
+            offset={offset}
+            place={(page - origin) * width}
+            width={width}
+            current={page === index}
+            swiping={swipe !== 'none'}
+          >
+            {renderPage(page)}
+          </Page>
+        ))}
       </View>
     </GestureDetector>
   );

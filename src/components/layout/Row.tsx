@@ -119,7 +119,8 @@ export function SwitchRow({
       />
       <Switch
         testID={testID}
-        aria-label={row.title}
+        // A phone's Switch does not translate aria-label.
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         style={styles.switch}

@@ -2,6 +2,7 @@ import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayout } from '../../hooks/useLayout';
+import { useReaderFocus } from '../../hooks/useReaderFocus';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { useMotion } from '../../theme/useMotion';
 import { themedStyles } from '../../theme/useTheme';
@@ -24,6 +25,7 @@ const DISMISS_DISTANCE = 90;
 export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   const styles = useStyles();
   const { insets, width } = useLayout();
+  const heading = useReaderFocus();
   const [drop, moveTo] = useMotion(RISE);
 
   useLayoutEffect(() => moveTo(0), [moveTo]);
@@ -68,7 +70,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
             <View style={styles.grabber} />
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text role="heading" variant="heading">
+                <Text ref={heading} role="heading" variant="heading">
                   {title}
                 </Text>
                 {subtitle !== undefined && (

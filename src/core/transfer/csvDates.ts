@@ -28,7 +28,9 @@ const YEAR_LAST = /^(\d\d?)\s*[-/.]\s*(\d\d?)\s*[-/.]\s*(\d{4}|\d\d)\.?$/;
 /** Not 7.5 or 9-5, which are hours. */
 const NO_YEAR = /^(\d\d?)(?:\/|\.(?=\d\d?\.))(\d\d?)\.?$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?[-/.\s]*([a-z]{3,9})[-/.,\s]*(\d{4}|\d\d)?$/;
-const NAME_THEN_DAY = /^([a-z]{3,9})[-/.\s]+(\d\d?)(?:st|nd|rd|th)?(?:[-/.,\s]+(\d{4}|\d\d))?$/;
+/** A year of two digits only as in Mar-3-26: "Aug 3-14" and "Mar 3, 10" are days. */
+const NAME_THEN_DAY = /^([a-z]{3,9})[-/.\s]+(\d\d?)(?:st|nd|rd|th)?(?:[-/.,\s]+(\d{4}))?$/;
+const NAME_DAY_SHORT_YEAR = /^([a-z]{3,9})[-/](\d\d?)[-/](\d\d)$/;
 
 const fullYear = (digits: string) =>
   Number(digits) + (digits.length > 2 ? 0 : Number(digits) < 70 ? 2000 : 1900);
@@ -54,7 +56,7 @@ export function readDateCell(cell: string): SpelledDate | undefined {
   const dayFirst = DAY_THEN_NAME.exec(plain);
   if (dayFirst && monthNamed(dayFirst[2]))
     return spelled(dayFirst[3], monthNamed(dayFirst[2]), dayFirst[1]);
-  const nameFirst = NAME_THEN_DAY.exec(plain);
+  const nameFirst = NAME_THEN_DAY.exec(plain) ?? NAME_DAY_SHORT_YEAR.exec(plain);
   return nameFirst && monthNamed(nameFirst[1])
     ? spelled(nameFirst[3], monthNamed(nameFirst[1]), nameFirst[2])
     : undefined;

@@ -35,6 +35,7 @@ export function createFieldReader(roles: readonly Role[], header: readonly strin
     roles.indexOf('endDate'),
     roles.indexOf('status'),
   ];
+  const endTime = header.findIndex((name) => /^end\W?time$/i.test(name));
   const notes = columnsOf((role) => role === 'note');
   const ticks = columnsOf((role) => role === 'tick' || isStatus(role));
 
@@ -59,8 +60,7 @@ export function createFieldReader(roles: readonly Role[], header: readonly strin
       line,
       start,
       end: last,
-      // Calendars put the time in the next column.
-      endsAtMidnight: isMidnight(cell(end)) || isMidnight(cell(end + 1)),
+      endsAtMidnight: isMidnight(cell(end)) || isMidnight(cell(endTime)),
       word: words[0] ?? cell(status),
       note: notes.flatMap((column) => unguard(cells[column] ?? '') || []).join(', '),
       fault: faultOf(),

@@ -10,7 +10,9 @@ const NAMES = {
   status: /\b(status|state|mode|location|type|where)\b/i,
   note: /\b(note|comment|remark|description|detail|memo|reason)s?\b/i,
 };
-const END_NAME = /(\b|_)(end|until|till|to|through|last day|bis)(\b|_|date)/i;
+const START_NAME = /^(date[\s_]?)?(start|from|begin|first day|von)s?([\s_]?(date|day|on))?$/i;
+const END_NAME =
+  /^(date[\s_]?)?(end|until|till|to|through|finish|last day|bis)s?([\s_]?(date|day|on))?$/i;
 const LONGEST_NAME = 60;
 /** Numbers, times and weekday names: what an extra column holds, and a note does not. */
 const FILLER = /^([-+\d\s.,:%]*|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\.?)$/i;
@@ -23,7 +25,8 @@ export const namesIn = (cells: readonly string[]) =>
 
 const isWords = (cell: string) => !FILLER.test(cell) && !isDateCell(cell);
 
-export function guessRoles({ header, sample }: CsvTable): Role[] {
+export function guessRoles({ separator, header, sample }: CsvTable): Role[] {
+  if (!separator) return ['date', 'endDate', 'status', 'note'];
   // One to spare, for a note that first appears after the sample.
   const width = Math.max(header.length, ...sample.map(({ length }) => length)) + 1;
   const columns = Array.from({ length: width }, (_, index) => ({
@@ -52,18 +55,16 @@ export function guessRoles({ header, sample }: CsvTable): Role[] {
 
   const date = give(
     'date',
-    named(/^date$/i)[0] ??
+    named(START_NAME).find(holding(isDateCell)) ??
+      named(/^date$/i)[0] ??
       preferring(NAMES.date, mostly(isDateCell)) ??
       best(columns, holding(isDateCell)),
   );
-  give(
-    'endDate',
-    free(
-      (column) =>
-        holding(isDateCell)(column) &&
-        (column.name ? END_NAME.test(column.name) : column.index === date + 1),
-    )[0],
-  );
+  const canEnd = ({ name, cells, index }: Candidate) =>
+    name
+      ? END_NAME.test(name) && (cells.length === 0 || cells.some(isDateCell))
+      : index === date + 1 && cells.some((cell) => isDateCell(cell) && !cell.includes(':'));
+  give('endDate', free(canEnd)[0]);
   const note = give('note', preferring(/^notes?$/i, named(NAMES.note)));
 
   const ticks = free(
@@ -75,7 +76,8 @@ export function guessRoles({ header, sample }: CsvTable): Role[] {
   const wordy = free((column) => holding(isWords)(column) && !ticks.includes(column));
   const status = give(
     'status',
-    preferring(NAMES.status, mostly(readStatusWord)) ??
+    named(/^status$/i).find(holding(readStatusWord)) ??
+      preferring(NAMES.status, mostly(readStatusWord)) ??
       named(NAMES.status).find(holding(suggestStatus)) ??
       mostly(suggestStatus)[0] ??
       preferring(/^status$/i, named(NAMES.status)) ??

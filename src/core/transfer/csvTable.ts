@@ -1,7 +1,7 @@
 // The first stage: how a text splits into rows, and which of them are headings.
 import { best, sumOf } from '../numbers';
 import { isDateCell, readDateCell } from './csvDates';
-import { namesIn } from './csvRoles';
+import { guessRoles, namesIn } from './csvRoles';
 import { csvRows, type CsvRow } from './csvRows';
 import { readStatusWord, suggestStatus } from './statusWords';
 import { typedRows } from './typedLines';
@@ -31,7 +31,7 @@ const filled = ({ cells }: CsvRow) => cells.filter(Boolean).length;
 const looksLikeDay = (row: CsvRow) =>
   hasDate(row) ||
   row.cells.some((cell) =>
-    /^(\d\d?\W{0,2}\p{L}{3}|\d+[-/.]\d+[-/.]|\p{L}{3,9}\.? \d\d?,? \d{4})/u.test(cell),
+    /^(\d\d?\W{0,2}\p{L}{3}|\d\d?[-–/.]\d|\d+[-/.]\d+[-/.]|\p{L}{3,9}\.? \d\d?\W+\d)/u.test(cell),
   );
 
 function trySplitting(text: string, separator: string | undefined) {
@@ -90,4 +90,10 @@ export function findTable(text: string): CsvTable {
         : row.cells.length === header?.cells.length &&
           row.cells.join().toLowerCase() === headerText,
   };
+}
+
+/** Equal for two texts to which the same answers about columns and dates apply. */
+export function shapeOf(text: string) {
+  const table = findTable(text);
+  return [table.separator, table.header, guessRoles(table)].join('|');
 }

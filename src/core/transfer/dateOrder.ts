@@ -2,11 +2,13 @@
 import type { DateKey } from '../../types/model';
 import type { DateOrder } from '../../types/transfer';
 import { isRealDate, isSupportedDate, monthNumberOf, monthOf } from '../dates';
-import { dateIn, isAmbiguous, type SpelledDate } from './csvDates';
+import { sumOf } from '../numbers';
+import { dateIn, isAmbiguous, readDateCell, type SpelledDate } from './csvDates';
 import { describeUnsupported, quoted } from './rowCollector';
 
 const ORDERS = ['dayFirst', 'monthFirst'] as const;
 const LEAP_YEAR = 2000;
+const HALF_A_YEAR = 6;
 
 const dateBy = (order: DateOrder) => (date: SpelledDate) =>
   dateIn(date, date.year ?? LEAP_YEAR, order);
@@ -42,9 +44,18 @@ function withDoubtfulYear(dates: readonly SpelledDate[]): ReadonlySet<string> {
   );
 }
 
-/** What a spelling could stand for: dates, or `MM-DD` where it has no year. */
-export const possibleDates = (date: SpelledDate) =>
-  ORDERS.map((order) => dateBy(order)(date).slice(date.year ? 0 : 5));
+/** What a date or a range could stand for, as `MM-DD` where it has no year. */
+export const possibleDays = (first: SpelledDate, last?: SpelledDate) =>
+  ORDERS.map((order) => {
+    const read = (date: SpelledDate) => dateBy(order)(date).slice(first.year ? 0 : 5);
+    return last ? { start: read(first), end: read(last) } : read(first);
+  });
+
+/** The same for a date inside text that could not be read as one. */
+export function possibleDaysIn(text: string) {
+  const date = readDateCell(/\d+[-/.]\d+[-/.]\d+/.exec(text.slice(0, 100))?.[0] ?? text);
+  return date ? possibleDays(date) : [];
+}
 
 /** Turns a file's dates, in the file's order, into real ones, or says why not. */
 export function createDateReader(
@@ -54,14 +65,19 @@ export function createDateReader(
 ) {
   const doubtful = withDoubtfulYear(dates);
   let year = firstYear;
-  let lastMonth = 0;
+  let lastMonth: number | undefined;
+  const monthIn = (date: SpelledDate) => monthNumberOf(dateIn(date, LEAP_YEAR, order));
+  const months = firstYear ? dates.filter((date) => !date.year).map(monthIn) : [];
+  const smallSteps = months
+    .map((month, index) => month - (months[index - 1] ?? month))
+    .filter((step) => Math.abs(step) < HALF_A_YEAR);
+  const direction = sumOf(smallSteps, Math.sign) < 0 ? -1 : 1;
 
   function yearFor(date: SpelledDate) {
     if (date.year || !year) return date.year;
-    // A list without years passes New Year where December and January meet.
-    const month = monthNumberOf(dateIn(date, year, order));
-    if (lastMonth === 12 && month === 1) year += 1;
-    if (lastMonth === 1 && month === 12) year -= 1;
+    // A list without years passes New Year where it leaps against its own direction.
+    const month = monthIn(date);
+    if (((lastMonth ?? month) - month) * direction > HALF_A_YEAR) year += direction;
     lastMonth = month;
     return year;
   }

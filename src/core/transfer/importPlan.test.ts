@@ -44,12 +44,15 @@ test('notes compare without their outer spaces', () => {
   expect(plan('2027-03-03,WFO,Third')).toMatchObject({ conflicts: [], notesLost: 0 });
 });
 
-test.each(['2027-03-02,Remote', '02/03/2027,WFO', '2 Mar,WFO', '2027-03-02,WFO,"oops'])(
-  'Replace all keeps the day of the skipped row %s',
-  (row) => {
-    expect(allEntries(plan(`2027-03-01,WFO\n${row}`, 'replace').to)).toEqual(DAYS.slice(0, 2));
-  },
-);
+test.each([
+  '2027-03-02,Remote',
+  '02/03/2027,WFO',
+  '2 Mar,WFO',
+  '2027-03-02T09:00:00Z,WFO',
+  '2027-03-02,WFO,"oops',
+])('Replace all keeps the day of the skipped row %s', (row) => {
+  expect(allEntries(plan(`2027-03-01,WFO\n${row}`, 'replace').to)).toEqual(DAYS.slice(0, 2));
+});
 
 test('a Merge that changes only settings keeps a backup', () => {
   const keeps = (settings) => plan(toJson(DAYS, '', settings), 'merge', true).keepsBackup;
@@ -63,4 +66,10 @@ test('a conflict shows where two long notes differ', () => {
   expect(describeConflict({ before, after })).toBe(
     'WFO “…y. Met in Leeds” becomes WFO “…y. Met in York”',
   );
+});
+
+test('Replace all keeps every day of a skipped range', () => {
+  expect(
+    plan('Date,Until,Status\n01/03/2027,03/03/2027,Leave\n2027-03-09,,WFO', 'replace').daysSpared,
+  ).toBe(3);
 });

@@ -14,6 +14,22 @@ test.each([
     'From,To,Type\n2027-05-06,2027-05-10,Leave\n2027-05-15,,WFO',
     ['05-06 LEAVE', '05-07 LEAVE', '05-10 LEAVE', '05-15 WFO'],
   ],
+  [
+    'a request date is not the start',
+    'Request Date,Type,Start Date,End Date\n2027-03-01,Leave,2027-05-06,2027-05-07',
+    ['05-06 LEAVE', '05-07 LEAVE'],
+  ],
+  [
+    'a pay period is no range',
+    'Date,Planned status,Status,Pay Period End\n2027-05-03,WFO,WFH,2027-05-31',
+    ['05-03 WFH'],
+  ],
+  [
+    'a spreadsheet’s midnights',
+    'From,To,Type\n2027-05-03 00:00,2027-05-03 00:00,WFH\n2027-05-06 00:00,2027-05-07 00:00,Leave',
+    ['05-03 WFH', '05-06 LEAVE', '05-07 LEAVE'],
+  ],
+  ['a typed range is no year', 'Aug 3-14 Leave\n2027-05-03 WFH', ['05-03 WFH']],
   ['a range of one day is that day', '2027-05-08,2027-05-08,Other', ['05-08 OTHER']],
   [
     'an end at midnight is not a day',

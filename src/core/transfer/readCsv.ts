@@ -5,21 +5,23 @@ import { collectDays } from './csvDays';
 import { createFieldReader, whyNoDate, type RowFields } from './csvFields';
 import { guessRoles, spillingNote } from './csvRoles';
 import { findTable, rowsOf } from './csvTable';
+import { possibleDaysIn } from './dateOrder';
 import { createRowCollector, ROWS_LISTED, ROWS_PER_STEP, unreadable } from './rowCollector';
 import { suggestStatus } from './statusWords';
 
 /** Splitting the text is about this much of the work. */
 const SPLITTING = 0.7;
+const LINES_CHECKED = 10;
 
 /** A stray quote that a later one happens to close takes whole rows into its cell. */
 const holdsRows = (cell: string, separator = ',') =>
   cell.includes('\n') &&
   cell
-    .split('\n')
+    .split('\n', LINES_CHECKED)
     .slice(1)
     .some((line) => {
       const cells = line.split(separator);
-      return cells.some(isDateCell) && cells.some(suggestStatus);
+      return cells.some(isDateCell) && (cells.length > 2 || cells.some(suggestStatus));
     });
 
 /** Text to rows, a role for each column, rows to days. */
@@ -42,6 +44,7 @@ export function* readCsv(
   const columns = () =>
     Array.from({ length: Math.max(roles.length, examples.length) }, (_, column) => ({
       name: header[column]?.trim() || `Column ${column + 1}`,
+      isHeaded: Boolean(header[column]),
       example: examples[column] ?? '',
       role: roles[column] ?? 'ignore',
     }));
@@ -65,8 +68,9 @@ export function* readCsv(
     }
     noteExamples(cells);
     const fields = readFields(row);
+    const dateCell = cells[roles.indexOf('date')]?.trim() ?? '';
     if (fields) dated.push(fields);
-    else collector.skip(line, () => whyNoDate(cells[roles.indexOf('date')]?.trim() ?? ''));
+    else collector.skip(line, () => whyNoDate(dateCell), possibleDaysIn(dateCell));
   }
 
   // Empty cells without a heading are trailing separators, and must not erase notes.

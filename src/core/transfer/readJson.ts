@@ -5,8 +5,7 @@ import { APP_ID, noteRestOf } from '../formats/jsonFile';
 import { isNewerFormat, migrate } from '../formats/migrations';
 import { portableSettings } from '../formats/settingsRecord';
 import { isObject, parseJson } from '../json';
-import { readDateCell } from './csvDates';
-import { possibleDates } from './dateOrder';
+import { possibleDaysIn } from './dateOrder';
 import {
   createRowCollector,
   describeUnsupported,
@@ -44,7 +43,7 @@ export function* readJson(text: string, choices: ImportChoices): Work<ParsedImpo
       collector.skip(
         line,
         () => `${quoted(date)} is not written as YYYY-MM-DD`,
-        [readDateCell(date) ?? []].flat().flatMap(possibleDates),
+        possibleDaysIn(date),
       );
     else if (!isRealDate(date)) collector.skip(line, () => `${quoted(date)} is not a real date`);
     else if (!isSupportedDate(date)) collector.skip(line, () => describeUnsupported(date));

@@ -40,16 +40,18 @@ export function createRowCollector(format: ParsedImport['format'], choices: Impo
   const unknownWords = new Map<string, UnknownWord>();
   const skipped: SkippedRow[] = [];
   const skippedDates = new Set<string>();
-  const skippedRanges: DateRange[] = [];
+  const skippedRanges = new Map<string, DateRange>();
   let skippedCount = 0;
   let rowsWithoutStatus = 0;
 
   /** The reason is worded only if it will be listed; a file of junk has millions. */
-  function skip(line: number, reason: () => string, meant: readonly string[] | DateRange = []) {
+  function skip(line: number, reason: () => string, meant: readonly (string | DateRange)[] = []) {
     skippedCount += 1;
     if (skipped.length < ROWS_LISTED) skipped.push({ line, reason: reason() });
-    if ('start' in meant) skippedRanges.push(meant);
-    else meant.forEach((date) => skippedDates.add(date));
+    for (const days of meant) {
+      if (typeof days === 'string') skippedDates.add(days);
+      else skippedRanges.set(days.start + days.end, days);
+    }
   }
 
   function matchWord(word: string): Status | undefined {
@@ -92,6 +94,9 @@ export function createRowCollector(format: ParsedImport['format'], choices: Impo
 
   function finish(): ParsedImport {
     const kept = [...rows.values()];
+    const ranges = [...skippedRanges.values()];
+    const wasMeant = (day: string) =>
+      skippedDates.has(day) || ranges.some((range) => isWithin(day, range));
     const long = kept.filter(({ note = '' }) => note.length > MAX_NOTE_LENGTH);
     for (const row of long) row.note = shortenNote(row.note ?? '');
     for (const row of kept) if (row.noteRest) row.note += row.noteRest;
@@ -101,10 +106,7 @@ export function createRowCollector(format: ParsedImport['format'], choices: Impo
       headings: [],
       skipped: skipped.sort((a, b) => a.line - b.line),
       skippedCount,
-      wasSkipped: (date) =>
-        skippedDates.has(date) ||
-        skippedDates.has(date.slice(5)) ||
-        skippedRanges.some((range) => isWithin(date, range)),
+      wasSkipped: (date) => wasMeant(date) || wasMeant(date.slice(5)),
       rowsWithoutStatus,
       notesShortened: long.length,
       unknownWords: [...unknownWords.values()]

@@ -3,12 +3,13 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import type { ScrollView } from 'react-native';
 import { dayOn } from '../../core/day';
 import { useAppState } from '../../hooks/useAppStore';
+import { openedReminder } from '../../store/state';
 
 const HIGHLIGHT_MS = 4000;
 
 /** Brings the Today card forward once for each tapped reminder, as soon as nothing covers it. */
 export function useReminderFocus(scroll: RefObject<ScrollView | null>, onArrive: () => void) {
-  const opened = useAppState((state) => state.openedReminder);
+  const opened = useAppState(openedReminder);
   const remindedDay = useAppState((state) => {
     const day = opened && opened.day < state.today ? dayOn(state, opened.day) : undefined;
     return day?.known && !day.entry ? day.date : undefined;

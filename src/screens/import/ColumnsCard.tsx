@@ -44,11 +44,11 @@ export function ColumnsCard({ columns, onChange }: Props) {
     <Card title="Which column is which?">
       {columns.map(
         (column, index) =>
-          column.example !== '' && (
+          (column.example !== '' || column.isHeaded) && (
             <ChoiceRow<Role>
               key={index}
               title={withEllipsis(column.name, 30)}
-              caption={quoted(column.example)}
+              caption={column.example ? quoted(column.example) : 'Empty'}
               options={ROLES}
               value={column.role}
               onChange={(role) => assign(column, role)}

@@ -133,7 +133,7 @@ export function FolderFiles({ run, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   wholeLine: { minWidth: '100%' },
-  restore: { flex: 1, alignItems: 'flex-start' },
+  restore: { flexGrow: 1, alignItems: 'flex-start' },
   file: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -SPACE.sm },
   name: { flex: 1, minHeight: SIZE.touch, justifyContent: 'center' },
 });

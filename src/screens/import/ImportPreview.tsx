@@ -11,7 +11,6 @@ import { CheckRow, LinkRow } from '../../components/layout/Row';
 import { MAX_LOG_BYTES, MEGABYTE } from '../../constants/limits';
 import { UNREADABLE_FILE } from '../../core/refusal';
 import { describePlan } from '../../core/transfer/importPlan';
-import { counted } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { describeUnreadable } from '../../storage/snapshot';
@@ -133,11 +132,6 @@ export function ImportPreview({ source, answers, onAnswer, onBack, onDone }: Pro
                 (plan?.conflicts.length ?? 0) + parsed.skippedCount > 0
                   ? 'See conflicts and skipped rows'
                   : 'See headings'
-              }
-              caption={
-                parsed.headings.length > 0
-                  ? `${counted(parsed.headings.length, 'heading')} passed over`
-                  : undefined
               }
               onPress={() => {
                 const { format, headings, skipped, skippedCount } = parsed;

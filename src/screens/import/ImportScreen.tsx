@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { TapShield } from '../../components/gestures/TapShield';
+import { shapeOf } from '../../core/transfer/csvTable';
 import { useActions } from '../../hooks/useAppStore';
 import type { StackRoutes } from '../../types/routes';
 import type { ImportSource } from '../../types/transfer';
@@ -32,6 +33,8 @@ export function ImportScreen({ route, navigation }: NativeStackScreenProps<Stack
     // Answers outlast going back to edit the same text.
     if (restoring) setAnswers({ choices: {}, mode: 'replace', withSettings: true });
     else if (next.name !== source?.name) setAnswers(FIRST_ANSWERS);
+    else if (shapeOf(next.text) !== shapeOf(source.text))
+      setAnswers({ ...answers, choices: { words: answers.choices.words } });
     setSource(next);
     setPreviewing(true);
   }

@@ -6,7 +6,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { Pager } from '../../components/gestures/Pager';
 import { TapShield } from '../../components/gestures/TapShield';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useActions } from '../../hooks/useAppStore';
+import { useActions, useServices } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useTask } from '../../hooks/useTask';
 import { RADIUS, SIZE, SPACE } from '../../theme/scales';
@@ -22,13 +22,17 @@ export function OnboardingScreen() {
   const { insets, width } = useLayout();
   const { run, failure } = useTask();
   const [page, setPage] = useState(0);
-  const finish = () => updateSettings({ onboardingDone: true });
+  const firstDayOfWeek = useServices().device.firstDayOfWeek();
+  const finish = () => updateSettings({ onboardingDone: true, firstDayOfWeek });
   const position = `Page ${page + 1} of ${PAGES.length}`;
   useAnnouncement(position);
 
   async function restore() {
     const source = await pickImport();
-    if (source) navigation.navigate('Import', { source });
+    if (!source) return;
+    // For a file that brings no settings of its own.
+    void updateSettings({ firstDayOfWeek });
+    navigation.navigate('Import', { source });
   }
 
   return (

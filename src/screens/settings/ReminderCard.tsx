@@ -1,22 +1,25 @@
 import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { LinkRow, SwitchRow } from '../../components/layout/Row';
-import { planReminders } from '../../core/reminderPlan';
+import { toTimeKey } from '../../core/dates';
 import { formatRelativeDay, formatTime } from '../../core/wording';
 import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
-import { useTabDaySource } from '../../hooks/useDaySource';
 import { useTask } from '../../hooks/useTask';
 import { ReminderTimeRow } from '../shared/ReminderTimeRow';
 
 export function ReminderCard() {
-  const { updateSettings, enableReminder, sendTestReminder } = useActions();
-  const { device } = useServices();
+  const { updateSettings, enableReminder, sendTestReminder, retryScheduling } = useActions();
+  const uses24Hours = useServices().device.uses24Hours();
   const { run, failure } = useTask();
-  const source = useTabDaySource();
-  const { settings, today } = source;
-  const minute = useAppState((state) => state.minute);
-  const [next] = planReminders(source, new Date(minute));
-  const time = formatTime(settings.reminderTime, device.uses24Hours());
+  const settings = useAppState((state) => state.settings);
+  const schedulingFailed = useAppState((state) => state.schedulingFailed);
+  const next = useAppState(({ scheduled, minute, today }) => {
+    const first = scheduled.find(({ at }) => at.getTime() > minute);
+    return (
+      first &&
+      `Next: ${formatRelativeDay(first.day, today)} at ${formatTime(toTimeKey(first.at), uses24Hours)}`
+    );
+  });
 
   return (
     <Card title="Reminder">
@@ -25,14 +28,16 @@ export function ReminderCard() {
         icon="notifications"
         hue="amber"
         title="Daily reminder"
-        caption={
-          next
-            ? `Next: ${formatRelativeDay(next.day, today)} at ${time}`
-            : 'Only on days you have not marked'
-        }
+        caption={next ?? 'Only on days you have not marked'}
         value={settings.reminderEnabled}
         onChange={(on) => (on ? run(enableReminder) : updateSettings({ reminderEnabled: false }))}
       />
+      {schedulingFailed && (
+        <Banner
+          title="Couldn't schedule every reminder"
+          actions={[{ label: 'Try again', onPress: retryScheduling }]}
+        />
+      )}
       <ReminderTimeRow />
       <SwitchRow
         icon="briefcase"
