@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { createAppStore } from '../src/store/appStore';
+import { loadFonts } from './fonts';
 import { Preview } from './preview/Preview';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { device } from './standIns/device';
@@ -10,6 +11,8 @@ import { backupPlace, files } from './standIns/files';
 import { notifier } from './standIns/notifier';
 import { printer } from './standIns/printer';
 import { storage } from './standIns/storage';
+
+void loadFonts();
 
 // On by default on phones. It takes closed tabs out of the page.
 enableScreens();

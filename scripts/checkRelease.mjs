@@ -7,7 +7,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 
 const MAX_BYTECODE = 3_000_000;
-const FONTS = ['Inter_400Regular', 'Inter_600SemiBold', 'Inter_700Bold', 'Ionicons'];
+const FONTS = ['Inter_400Regular.ttf', 'Inter_600SemiBold.ttf', 'Inter_700Bold.ttf'];
 
 const root = process.cwd();
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'dayperch-'));
@@ -66,11 +66,16 @@ for (const platform of ['android', 'ios']) {
   });
 }
 
-test('only the fonts in use ship', () => {
-  const fonts = Object.values(JSON.parse(read('dist/assetmap.json'))).filter(({ type }) =>
-    /tf$/.test(type),
+test('the fonts are built in, and none ships a second time', () => {
+  // Ionicons' own Gradle file and podspec add its font.
+  assert.deepEqual(fs.readdirSync(path.join(scratch, 'android/app/src/main/assets/fonts')), FONTS);
+  assert.deepEqual(
+    read('ios/Dayperch/Info.plist')
+      .match(/\w+\.ttf/g)
+      .sort(),
+    [...FONTS, 'Ionicons.ttf'],
   );
-  assert.deepEqual(fonts.map(({ name }) => name).sort(), FONTS);
+  assert.doesNotMatch(read('dist/assetmap.json'), /\.[ot]tf/);
 });
 
 test('android: a release has no network, backup, overlay or storage access', () => {

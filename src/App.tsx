@@ -1,8 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,15 +7,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorScreen } from './shell/ErrorScreen';
 import { Lifecycle } from './shell/Lifecycle';
 import type { AppStore } from './store/appStore';
-import { FONT } from './theme/scales';
 import { ThemeProvider } from './theme/ThemeProvider';
-
-const FONTS = {
-  [FONT.regular]: Inter_400Regular,
-  [FONT.semibold]: Inter_600SemiBold,
-  [FONT.bold]: Inter_700Bold,
-  Ionicons,
-};
 
 function ChosenTheme({ children }: PropsWithChildren) {
   return (
@@ -37,10 +24,9 @@ function ChosenTheme({ children }: PropsWithChildren) {
 
 /** The whole app. Its entry point supplies the store and the safe area. */
 export function App({ store }: { store: AppStore }) {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
   const ready = useStore(store.state, (state) => state.ready);
   // The splash stays up until the theme is known, so a dark start never flashes light.
-  if (!ready || !(fontsLoaded || fontError)) return null;
+  if (!ready) return null;
 
   return (
     <AppStoreContext value={store}>

@@ -47,7 +47,29 @@ interface BuiltMonth {
   days: readonly Day[];
 }
 
+const DAY_RULES = [
+  'workdays',
+  'holidayRegion',
+  'holidaysOff',
+  'ownHolidays',
+  'earlier',
+  'usualWeek',
+] as const;
+
 const built = new WeakMap<Settings, Map<MonthKey, BuiltMonth>>();
+let lastSettings: Settings | undefined;
+
+/** Settings that differ only in such things as the theme share their days. */
+function monthsBuiltFor(settings: Settings) {
+  if (!built.has(settings)) {
+    const last = lastSettings;
+    const shared =
+      last && DAY_RULES.every((rule) => last[rule] === settings[rule]) && built.get(last);
+    built.set(settings, shared || new Map());
+    lastSettings = settings;
+  }
+  return built.get(settings);
+}
 
 type PlainDay = Pick<Day, 'date' | 'weekday' | 'inWorkWeek' | 'holiday'>;
 
@@ -80,7 +102,7 @@ export function monthDays(source: DaySource, month: MonthKey): readonly Day[] {
   const { settings } = source;
   const entries = source.log[month];
   const known = isMonthKnown(source, month);
-  const before = built.get(settings)?.get(month);
+  const before = monthsBuiltFor(settings)?.get(month);
   if (before && before.entries === entries && before.known === known) return before.days;
 
   const days = before
@@ -90,7 +112,7 @@ export function monthDays(source: DaySource, month: MonthKey): readonly Day[] {
           : makeDay(settings, day, entries?.[day.date], known),
       )
     : plainDaysOf(settings, month).map((day) => makeDay(settings, day, entries?.[day.date], known));
-  built.set(settings, (built.get(settings) ?? new Map()).set(month, { entries, known, days }));
+  monthsBuiltFor(settings)?.set(month, { entries, known, days });
   return days;
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useDeferredValue } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { AppStore } from '../store/appStore';
 import type { AppState } from '../store/state';
@@ -15,10 +15,6 @@ function useAppStore(): AppStore {
 /** Redraws the caller only when the selected value changes. */
 export const useAppState = <Value>(select: (state: AppState) => Value) =>
   useStore(useAppStore().state, select);
-
-/** For what follows from a mark, such as a count: it redraws just after the mark has painted. */
-export const useLaggingState = <Value>(select: (state: AppState) => Value) =>
-  useDeferredValue(useAppState(select));
 
 export const useSetting = <Field extends keyof Settings>(field: Field) =>
   useAppState((state) => state.settings[field]);

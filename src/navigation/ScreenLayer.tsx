@@ -7,15 +7,14 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { CoverContext, type OpenDialog } from '../components/feedback/CoverContext';
 import { TapShield } from '../components/gestures/TapShield';
 import { useAppState } from '../hooks/useAppStore';
 
 /**
- * Wraps each screen of the stack. It lifts the screen above the keyboard and gives it its own
- * Portal host, as the root's lies beneath native modals. While a dialog or another screen covers
+ * Wraps each screen of the stack. It lifts the screen above the keyboard and draws its dialogs,
+ * which at the root would lie beneath native modals. While a dialog or another screen covers
  * it, screen readers and the Tab key pass it by; afterwards focus returns to where it was.
  */
 export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: boolean }>) {
@@ -31,7 +30,10 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
   const lastFocused = useRef<{ focus(): void }>(null);
 
   useEffect(() => {
-    if (!covered) (lastFocused.current ?? (modal ? content.current : null))?.focus();
+    if (covered) Keyboard.dismiss();
+    // On a phone, focusing a field again would bring its keyboard back.
+    else if (Platform.OS === 'web')
+      (lastFocused.current ?? (modal ? content.current : null))?.focus();
   }, [covered, modal]);
 
   // What a dialog asked about may have changed with the answer.
@@ -41,23 +43,22 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <View style={styles.fill}>
-        <Portal.Host>
-          <View
-            ref={content}
-            // Hiding a flattened view would move its children, a tab's fragment among them, to a new parent.
-            collapsable={false}
-            tabIndex={-1}
-            inert={shut}
-            aria-hidden={shut}
-            onFocus={({ target }) => (lastFocused.current = target)}
-            onKeyDownCapture={({ nativeEvent }) =>
-              modal && nativeEvent.key === 'Escape' && navigation.goBack()
-            }
-            style={styles.fill}
-          >
-            <CoverContext value={setDialog}>{children}</CoverContext>
-          </View>
-        </Portal.Host>
+        <View
+          ref={content}
+          // Hiding a flattened view would move its children, a tab's fragment among them, to a new parent.
+          collapsable={false}
+          tabIndex={-1}
+          inert={shut}
+          aria-hidden={shut}
+          onFocus={({ target }) => (lastFocused.current = target)}
+          onKeyDownCapture={({ nativeEvent }) =>
+            modal && nativeEvent.key === 'Escape' && navigation.goBack()
+          }
+          style={styles.fill}
+        >
+          <CoverContext value={setDialog}>{children}</CoverContext>
+        </View>
+        {dialog?.element}
         {hasChanged && <TapShield key={String(covered)} />}
       </View>
     </KeyboardAvoidingView>

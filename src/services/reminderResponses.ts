@@ -31,8 +31,7 @@ export const listenForResponses: Notifier['onResponse'] = (listener) => {
     const day = reminderOf(notification.request)?.day;
     const status = isStatus(actionIdentifier) ? actionIdentifier : undefined;
     const staysClosed = isAndroid && status !== undefined;
-    // Android hands the next launch a button that the task has dealt with.
-    if (!day || (staysClosed && from === 'launch')) return undefined;
+    if (!day) return undefined;
     const tap = `${notification.request.identifier} ${notification.date} ${actionIdentifier}`;
     if (last?.tap !== tap || last.from === from) {
       last = {

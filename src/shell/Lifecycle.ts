@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useActions, useAppState } from '../hooks/useAppStore';
-import { useSettled } from '../hooks/useSettled';
+import { usePainted } from '../hooks/usePainted';
 import { MINUTE_MS } from '../store/clock';
 
 /** Tells the store about time passing, and the app coming and going. */
 export function Lifecycle() {
   const actions = useActions();
-  const painted = useSettled();
+  const painted = usePainted();
   useAnnouncement(useAppState((state) => state.message?.text));
 
   useEffect(() => {

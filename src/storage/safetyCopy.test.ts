@@ -4,9 +4,9 @@ import { afterRestart, outcomeOf, phoneWith, runStore } from '../../test/runStor
 const FEBRUARY = 'entries:2027-02';
 const DAYS = [...days('2027-02', { WFO: [1, 2] }), ...days('2027-03', { WFH: [1] }, { 1: 'Kept' })];
 
-async function visit(phone, use = (app) => undefined) {
+async function visit(phone, act = (app) => undefined) {
   const app = await runStore(phone);
-  use(app);
+  act(app);
   await outcomeOf(app.leaveForeground());
   return app;
 }

@@ -28,8 +28,10 @@ export function createFillActions(state: StateStore, { say }: Steps, entries: En
     );
 
   return {
-    previewDrag(range: DateRange | null, mode: FillMode) {
-      state.setState({ fillPreview: range && { dates: draggedDays(range, mode), mode } });
+    previewDrag(range?: DateRange, mode?: FillMode) {
+      state.setState({
+        fillPreview: range && mode ? { dates: draggedDays(range, mode), mode } : null,
+      });
     },
 
     fillDay(date: DateKey, mode: FillMode): HeldBack {

@@ -2,11 +2,9 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
-import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import type { Settings } from '../types/model';
 import type { Device } from '../types/services';
 import { buildTheme } from './buildTheme';
-import { toPaperTheme } from './paperTheme';
 import { ReduceMotionContext } from './useMotion';
 import { ThemeContext } from './useTheme';
 
@@ -25,29 +23,23 @@ interface Props extends PropsWithChildren<Pick<Settings, 'accent' | 'statusColor
   device: Device;
 }
 
-/** Turns the settings into the theme, for the app, Paper and the system's own parts. */
+/** Turns the settings into the theme, for the app and the system's own parts. */
 export function ThemeProvider({ mode, accent, statusColors, device, children }: Props) {
   const systemScheme = useColorScheme();
   const reduceMotion = useReduceMotion();
   const dark = (mode === 'system' ? systemScheme : mode) === 'dark';
 
   const theme = useMemo(() => buildTheme(dark, accent, statusColors), [dark, accent, statusColors]);
-  const paperTheme = useMemo(() => toPaperTheme(theme, reduceMotion), [theme, reduceMotion]);
 
   useLayoutEffect(() => device.applyTheme(mode, theme.colors.page), [device, mode, theme]);
 
   return (
     <ThemeContext value={theme}>
       <ReduceMotionContext value={reduceMotion}>
-        <PaperProvider theme={paperTheme}>
-          {/* PaperProvider resets a custom theme's animation scale; this puts it back. */}
-          <PaperThemeProvider theme={paperTheme}>
-            {/* On iOS the navigator sets it. */}
-            {Platform.OS === 'android' && <StatusBar style={dark ? 'light' : 'dark'} />}
-            <NavigationBar style={dark ? 'light' : 'dark'} />
-            {children}
-          </PaperThemeProvider>
-        </PaperProvider>
+        {/* On iOS the navigator sets it. */}
+        {Platform.OS === 'android' && <StatusBar style={dark ? 'light' : 'dark'} />}
+        <NavigationBar style={dark ? 'light' : 'dark'} />
+        {children}
       </ReduceMotionContext>
     </ThemeContext>
   );

@@ -1,8 +1,11 @@
+import { useContext, useMemo } from 'react';
 import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './types';
+import { ReduceMotionContext } from './useMotion';
+import { useTheme } from './useTheme';
 
 /** Replaces every colour that the Paper components in use read. */
-export const toPaperTheme = ({ dark, colors, hues }: Theme, reduceMotion: boolean): MD3Theme => ({
+const toPaperTheme = ({ dark, colors, hues }: Theme, reduceMotion: boolean): MD3Theme => ({
   ...DefaultTheme,
   dark,
   animation: { scale: reduceMotion ? 0 : 1 },
@@ -26,3 +29,10 @@ export const toPaperTheme = ({ dark, colors, hues }: Theme, reduceMotion: boolea
     elevation: { ...DefaultTheme.colors.elevation, level3: colors.card },
   },
 });
+
+/** Each Paper component is handed this. A provider at the root would load Paper before the first paint. */
+export function usePaperTheme() {
+  const theme = useTheme();
+  const reduceMotion = useContext(ReduceMotionContext);
+  return useMemo(() => toPaperTheme(theme, reduceMotion), [theme, reduceMotion]);
+}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { cell: 13, button: 16, card: 20, sheet: 28, round: 999 } as const;
@@ -6,11 +8,11 @@ export const SIZE = { touch: 44, button: 52, tabBar: 60, content: 560 } as const
 
 export const MOTION_MS = 200;
 
-export const FONT = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;
+/** The fonts are built into the app. iOS knows each by its PostScript name, and Android by its file's. */
+export const FONT =
+  Platform.OS === 'ios'
+    ? { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' }
+    : { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
 
 export const TYPE = {
   hero: { fontFamily: FONT.bold, fontSize: 40, lineHeight: 46, letterSpacing: -1 },

@@ -138,7 +138,8 @@ test('a screen reader gets named switches, focus in sheets and dialogs, and a lo
   await act(() => settle(15_000));
   expect(button('Undo')).toBeOnTheScreen();
 
-  const focused = () => AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props.children;
+  const focused = () =>
+    AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props.children.props.children;
   await tap('day-2027-03-01');
   expect(focused()).toBe('Monday');
   await press('Close');

@@ -1,10 +1,8 @@
-import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TEXT_GROWTH, TYPE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 
 interface Props extends TextProps {
-  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPE;
   tone?: 'text' | 'muted' | 'accent' | 'danger';
   growth?: keyof typeof TEXT_GROWTH;

@@ -1,5 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../basics/Icon';
@@ -19,6 +20,7 @@ export function Button({ label, look = 'filled', hue = 'accent', icon, style, ..
   const { fill, onFill, tint, ink } = useTheme().hues[hue];
   return (
     <PaperButton
+      theme={usePaperTheme()}
       mode={look === 'plain' ? 'text' : 'contained'}
       buttonColor={{ filled: fill, tinted: tint, plain: undefined }[look]}
       textColor={look === 'filled' ? onFill : ink}

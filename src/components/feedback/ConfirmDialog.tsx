@@ -1,9 +1,10 @@
-import { useContext, useEffect, useEffectEvent, type PropsWithChildren } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { useContext, useLayoutEffect, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useLayout } from '../../hooks/useLayout';
-import { useReaderFocus } from '../../hooks/useReaderFocus';
+import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS, SPACE } from '../../theme/scales';
+import { ArrivalHeading } from '../basics/ArrivalHeading';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
 import { FormScroll } from '../layout/FormScroll';
@@ -25,55 +26,50 @@ const takeFocus = (view: View | null) => view?.focus();
 
 /** Asks before something is deleted or discarded. It is open for as long as it is rendered. */
 export function ConfirmDialog(props: Props) {
+  const cover = useContext(CoverContext);
+  useLayoutEffect(() => {
+    cover({ element: <Question {...props} />, cancel: props.onCancel });
+    return () => cover(undefined);
+  }, [cover, props]);
+  return null;
+}
+
+function Question(props: Props) {
   const { title, message, cancelLabel = 'Cancel', onCancel, children } = props;
   const { width } = useLayout();
-  const cover = useContext(CoverContext);
-
-  const heading = useReaderFocus();
-  const cancel = useEffectEvent(onCancel);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    cover({ cancel: () => cancel() });
-    return () => cover(undefined);
-  }, [cover]);
-
   return (
-    <Portal>
-      <Dialog
-        visible
-        onDismiss={onCancel}
-        style={[styles.dialog, { width: Math.min(width, MAX_WIDTH) }]}
+    <Dialog
+      theme={usePaperTheme()}
+      visible
+      onDismiss={onCancel}
+      style={[styles.dialog, { width: Math.min(width, MAX_WIDTH) }]}
+    >
+      <View
+        ref={takeFocus}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        onKeyDownCapture={({ nativeEvent }) => nativeEvent.key === 'Escape' && onCancel()}
+        style={styles.body}
       >
-        <View
-          ref={takeFocus}
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          tabIndex={-1}
-          onKeyDownCapture={({ nativeEvent }) => nativeEvent.key === 'Escape' && onCancel()}
-          style={styles.body}
-        >
-          <FormScroll contentContainerStyle={styles.words}>
-            <Text ref={heading} role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text tone="muted">{message}</Text>
-            {children}
-          </FormScroll>
-          <View style={styles.buttons}>
-            <Button label={cancelLabel} look="tinted" onPress={onCancel} style={styles.button} />
-            <Button
-              label={props.confirmLabel}
-              hue="danger"
-              disabled={props.confirmDisabled}
-              onPress={props.onConfirm}
-              style={styles.button}
-            />
-          </View>
+        <FormScroll contentContainerStyle={styles.words}>
+          <ArrivalHeading variant="heading">{title}</ArrivalHeading>
+          <Text tone="muted">{message}</Text>
+          {children}
+        </FormScroll>
+        <View style={styles.buttons}>
+          <Button label={cancelLabel} look="tinted" onPress={onCancel} style={styles.button} />
+          <Button
+            label={props.confirmLabel}
+            hue="danger"
+            disabled={props.confirmDisabled}
+            onPress={props.onConfirm}
+            style={styles.button}
+          />
         </View>
-      </Dialog>
-    </Portal>
+      </View>
+    </Dialog>
   );
 }
 

@@ -1,6 +1,6 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
-export type OpenDialog = { cancel(): void } | undefined;
+export type OpenDialog = { element: ReactNode; cancel(): void } | undefined;
 
-/** A dialog tells its screen here when it opens and closes. */
+/** A dialog hands itself to its screen here, to be drawn over all of it. */
 export const CoverContext = createContext<(dialog: OpenDialog) => void>(() => undefined);

@@ -1,5 +1,6 @@
 import {
-  useDeferredValue,
+  startTransition,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -10,9 +11,9 @@ import {
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../../core/numbers';
-import { useSettled } from '../../hooks/useSettled';
+import { MOTION_MS } from '../../theme/scales';
 import { useMotion } from '../../theme/useMotion';
-import { createPan, swipeDirection } from './pan';
+import { swipeDirection, usePan, type PanSetup } from './pan';
 
 interface Props {
   index: number;
@@ -25,6 +26,10 @@ interface Props {
 
 /** How far a page slides in when a button, not a finger, brought it. */
 const NUDGE = 40;
+const REST_MS = 2 * MOTION_MS;
+
+const SWIPE: PanSetup = (pan) =>
+  pan.withTestId('swipe').activeOffsetX([-12, 12]).failOffsetY([-16, 16]);
 
 const around = (index: number) => [index - 1, index, index + 1];
 
@@ -55,8 +60,8 @@ function Page({ offset, place, width, current, swiping, children }: PageProps) {
 }
 
 /**
- * Pages that follow the finger. The two neighbours are drawn, hidden, once a page has painted,
- * so a change only has to reveal one.
+ * Pages that follow the finger. The two neighbours are drawn, hidden, once a page has come to rest,
+ * so the next change only has to reveal one. While changes come quickly, none is drawn.
  */
 export function Pager({
   index,
@@ -71,9 +76,13 @@ export function Pager({
   const resting = (origin - index) * width;
   const [offset, slideTo] = useMotion(0);
   const [swipe, setSwipe] = useState<'none' | 'held' | 'released'>('none');
-  const drawsAhead = useSettled();
-  const painted = useDeferredValue(index);
+  const [restingOn, setRestingOn] = useState<number>();
   const restedAt = useRef(resting);
+
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setRestingOn(index)), REST_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
 
   useLayoutEffect(() => {
     const from = restedAt.current;
@@ -86,31 +95,24 @@ export function Pager({
     }
   }, [offset, resting, slideTo, swipe]);
 
-  const pan = useMemo(
-    () =>
-      createPan('swipe', {
-        onMove({ translationX }) {
-          setSwipe('held');
-          offset.setValue(
-            resting +
-              clamp(translationX, index < lastIndex ? -width : -NUDGE, index > 0 ? width : NUDGE),
-          );
-        },
-        onRelease({ translationX, velocityX }, completed) {
-          const step = completed ? swipeDirection(translationX, velocityX, width / 4) : 0;
-          setSwipe('released');
-          onChange(clamp(index - step, 0, lastIndex));
-        },
-      })
-        .enabled(swipeEnabled)
-        .activeOffsetX([-12, 12])
-        .failOffsetY([-16, 16]),
-    [index, lastIndex, offset, onChange, resting, swipeEnabled, width],
-  );
+  const pan = usePan(SWIPE, swipeEnabled, {
+    onMove({ translationX }) {
+      setSwipe('held');
+      offset.setValue(
+        resting +
+          clamp(translationX, index < lastIndex ? -width : -NUDGE, index > 0 ? width : NUDGE),
+      );
+    },
+    onRelease({ translationX, velocityX }, completed) {
+      const step = completed ? swipeDirection(translationX, velocityX, width / 4) : 0;
+      setSwipe('released');
+      onChange(clamp(index - step, 0, lastIndex));
+    },
+  });
 
   const drawn = new Set([
     ...(swipe === 'none' ? [index] : around(index)),
-    ...(drawsAhead ? around(painted) : []),
+    ...(restingOn === undefined ? [] : around(restingOn)),
   ]);
   const pages = [...drawn].filter((page) => page >= 0 && page <= lastIndex).sort((a, b) => a - b);
 

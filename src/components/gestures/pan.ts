@@ -1,4 +1,9 @@
-import { Gesture, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
+import { useLayoutEffect, useMemo } from 'react';
+import {
+  Gesture,
+  type PanGesture,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 
 type Handler = (event: PanGestureHandlerEventPayload) => void;
 
@@ -17,26 +22,36 @@ let forgetPan: ReturnType<typeof setTimeout> | undefined;
 /** Releasing a mouse after a pan also clicks whatever the pan began on. True for that click. */
 export const isEndOfPan = () => panned;
 
-/** A one-finger pan whose handlers run in JavaScript. */
-export function createPan(testID: string, { onTouch, onMove, onRelease }: Handlers) {
-  return Gesture.Pan()
-    .withTestId(testID)
+export type PanSetup = (pan: PanGesture) => PanGesture;
+
+function createPan(setUp: PanSetup, enabled: boolean) {
+  let handlers: Handlers | undefined;
+  const gesture = setUp(Gesture.Pan())
+    .enabled(enabled)
     .runOnJS(true)
     .maxPointers(1)
     .onBegin((event) => {
       clearTimeout(forgetPan);
       panned = false;
-      onTouch?.(event);
+      handlers?.onTouch?.(event);
     })
     .onStart((event) => {
       panned = true;
-      onMove(event);
+      handlers?.onMove(event);
     })
-    .onUpdate(onMove)
+    .onUpdate((event) => handlers?.onMove(event))
     .onEnd((event, completed) => {
       forgetPan = setTimeout(() => (panned = false), STRAY_PRESS_MS);
-      onRelease(event, completed);
+      handlers?.onRelease(event, completed);
     });
+  return { gesture, setHandlers: (latest: Handlers) => void (handlers = latest) };
+}
+
+/** A one-finger pan that is made once, and calls the latest render's handlers in JavaScript. */
+export function usePan(setUp: PanSetup, enabled: boolean, handlers: Handlers) {
+  const { gesture, setHandlers } = useMemo(() => createPan(setUp, enabled), [setUp, enabled]);
+  useLayoutEffect(() => setHandlers(handlers));
+  return gesture;
 }
 
 /** Whether a pan went far or fast enough to count, and which way: -1, 0 or 1. */

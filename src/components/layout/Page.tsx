@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'reac
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { ArrivalHeading } from '../basics/ArrivalHeading';
 import { Icon, type IconName } from '../basics/Icon';
-import { Text } from '../basics/Text';
 import { SCROLL_EVENT_MS, useScrollDivider } from './useScrollDivider';
 
 export interface PageProps extends PropsWithChildren {
@@ -21,8 +21,7 @@ export function Page({ title, icon, actions, children }: PageProps) {
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[styles.titleRow, { width, height: titleHeight }]}>
         {icon && <Icon name={icon} size={25} color={colors.accent} style={styles.icon} />}
-        <Text
-          role="heading"
+        <ArrivalHeading
           aria-live="polite"
           variant="title"
           growth="boxed"
@@ -30,7 +29,7 @@ export function Page({ title, icon, actions, children }: PageProps) {
           style={styles.fill}
         >
           {title}
-        </Text>
+        </ArrivalHeading>
         {actions}
       </View>
       {children}

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { usePaperTheme } from '../../theme/paperTheme';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
@@ -118,6 +119,7 @@ export function SwitchRow({
         style={StyleSheet.absoluteFill}
       />
       <Switch
+        theme={usePaperTheme()}
         testID={testID}
         // A phone's Switch does not translate aria-label.
         accessibilityLabel={row.title}

@@ -1,14 +1,14 @@
-import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayout } from '../../hooks/useLayout';
-import { useReaderFocus } from '../../hooks/useReaderFocus';
-import { RADIUS, SPACE } from '../../theme/scales';
+import { RADIUS, SIZE, SPACE } from '../../theme/scales';
 import { useMotion } from '../../theme/useMotion';
 import { themedStyles } from '../../theme/useTheme';
-import { Text } from '../basics/Text';
+import { ArrivalHeading } from '../basics/ArrivalHeading';
+import { Caption } from '../basics/Caption';
 import { CloseButton } from '../controls/IconButton';
-import { createPan, swipeDirection } from '../gestures/pan';
+import { swipeDirection, usePan, type PanSetup } from '../gestures/pan';
 import { FormScroll } from './FormScroll';
 
 interface Props extends PropsWithChildren {
@@ -18,6 +18,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
+const SWIPE_DOWN: PanSetup = (pan) => pan.withTestId('sheet-swipe').activeOffsetY(8);
 const RISE = 36;
 const DISMISS_DISTANCE = 90;
 
@@ -25,23 +26,18 @@ const DISMISS_DISTANCE = 90;
 export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   const styles = useStyles();
   const { insets, width } = useLayout();
-  const heading = useReaderFocus();
   const [drop, moveTo] = useMotion(RISE);
 
   useLayoutEffect(() => moveTo(0), [moveTo]);
 
-  const pan = useMemo(
-    () =>
-      createPan('sheet-swipe', {
-        onMove: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
-        onRelease({ translationY, velocityY }, completed) {
-          if (completed && swipeDirection(translationY, velocityY, DISMISS_DISTANCE) > 0) onClose();
-          // The screen may refuse to go, so the sheet always returns to its place.
-          moveTo(0);
-        },
-      }).activeOffsetY(8),
-    [drop, onClose, moveTo],
-  );
+  const pan = usePan(SWIPE_DOWN, true, {
+    onMove: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
+    onRelease({ translationY, velocityY }, completed) {
+      if (completed && swipeDirection(translationY, velocityY, DISMISS_DISTANCE) > 0) onClose();
+      // The screen may refuse to go, so the sheet always returns to its place.
+      moveTo(0);
+    },
+  });
 
   return (
     <View style={[styles.scrim, { paddingTop: insets.top + SPACE.sm }]}>
@@ -68,21 +64,16 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
         <GestureDetector gesture={pan}>
           <View testID="sheet-handle" style={styles.top}>
             <View style={styles.grabber} />
-            <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text ref={heading} role="heading" variant="heading">
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="caption" tone="muted" growth="large">
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              <CloseButton onPress={onClose} />
+            <View style={styles.titles}>
+              <ArrivalHeading variant="heading">{title}</ArrivalHeading>
+              {subtitle !== undefined && <Caption growth="large">{subtitle}</Caption>}
             </View>
           </View>
         </GestureDetector>
+        {/* Outside the swipe, which in an iOS modal would not cancel a press. */}
+        <View style={styles.close}>
+          <CloseButton onPress={onClose} />
+        </View>
         <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         <View style={styles.footer}>{footer}</View>
       </Animated.View>
@@ -112,8 +103,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.line,
   },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  titles: { minHeight: SIZE.touch, marginRight: SIZE.touch, justifyContent: 'center' },
+  close: { position: 'absolute', top: SPACE.xl, right: SPACE.lg },
   underSave: { height: 48, justifyContent: 'center' },
   body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, gap: SPACE.xs },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Pager } from '../../components/gestures/Pager';
@@ -34,8 +34,6 @@ export const MonthCard = memo(function MonthCard(props: Props) {
   const navigation = useNavigation();
   const layout = useLayout();
   const today = useAppState((state) => state.today);
-  // The counts follow just after the grid has painted.
-  const countedMonth = useDeferredValue(month);
   const compact = gridHeight < 6 * 38;
   const width = layout.width - 2 * SPACE.sm;
   // The card has one height for every month and for Quick fill, so that the card below never jumps.
@@ -75,7 +73,7 @@ export const MonthCard = memo(function MonthCard(props: Props) {
           </View>
         </GestureDetector>
       </GridContext>
-      <MonthStrip month={countedMonth} />
+      <MonthStrip month={month} />
     </Card>
   );
 });

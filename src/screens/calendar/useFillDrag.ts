@@ -1,49 +1,15 @@
-import { useMemo } from 'react';
-import { createPan } from '../../components/gestures/pan';
+// Sooner than a scroll view, so that a drag down the grid fills and does not scroll.
+import { useRef } from 'react';
+import { usePan, type PanSetup } from '../../components/gestures/pan';
+import { earlierOf, laterOf } from '../../core/dates';
 import { dayAtPoint } from '../../core/monthGrid';
 import { useActions, useSetting } from '../../hooks/useAppStore';
 import type { HeldBack } from '../../store/entryActions';
-import type { DateKey, DateRange, FillMode, MonthKey } from '../../types/model';
+import type { DateKey, FillMode, MonthKey } from '../../types/model';
 
-/** Less than a scroll view waits for, so that a drag down the grid fills and does not scroll. */
-const DRAG_DISTANCE = 6;
+const DRAG: PanSetup = (pan) => pan.withTestId('fill-drag').minDistance(6);
 
-interface Drag {
-  dayAt(point: { x: number; y: number }): ReturnType<typeof dayAtPoint>;
-  preview(range: DateRange | null): void;
-  fill(range: DateRange): void;
-  tap(date: DateKey): void;
-}
-
-const between = (a: DateKey, b: DateKey) => (a < b ? { start: a, end: b } : { start: b, end: a });
-
-function createDrag({ dayAt, preview, fill, tap }: Drag) {
-  /** Unset when the finger came down on a blank slot. */
-  let first: DateKey | undefined;
-  /** Unset until the finger has left the first cell. */
-  let last: DateKey | undefined;
-
-  return createPan('fill-drag', {
-    onTouch(point) {
-      const { date, isBlankSlot } = dayAt(point);
-      first = isBlankSlot ? undefined : date;
-      last = undefined;
-    },
-    onMove(point) {
-      const { date } = dayAt(point);
-      if (!first || date === (last ?? first)) return;
-      last = date;
-      preview(between(first, last));
-    },
-    onRelease(_, completed) {
-      preview(null);
-      if (!completed || !first) return;
-      if (last) fill(between(first, last));
-      // A finger that only slipped within one cell meant a tap.
-      else tap(first);
-    },
-  }).minDistance(DRAG_DISTANCE);
-}
+const between = (a: DateKey, b: DateKey) => ({ start: earlierOf(a, b), end: laterOf(a, b) });
 
 interface Options {
   month: MonthKey;
@@ -58,14 +24,30 @@ interface Options {
 export function useFillDrag({ month, mode, width, height, onTap, onHeldBack }: Options) {
   const { previewDrag, fillRange } = useActions();
   const firstDay = useSetting('firstDayOfWeek');
-  return useMemo(
-    () =>
-      createDrag({
-        dayAt: ({ x, y }) => dayAtPoint(month, firstDay, x / width, y / height),
-        preview: (range) => mode && previewDrag(range, mode),
-        fill: (range) => mode && onHeldBack(fillRange(range, mode)),
-        tap: onTap,
-      }).enabled(mode !== undefined),
-    [fillRange, firstDay, height, mode, month, onHeldBack, onTap, previewDrag, width],
-  );
+  /** `first` is unset for a blank slot, and `last` until the finger has left the first cell. */
+  const drag = useRef<{ first?: DateKey; last?: DateKey }>({});
+  const dayAt = ({ x, y }: { x: number; y: number }) =>
+    dayAtPoint(month, firstDay, x / width, y / height);
+
+  return usePan(DRAG, mode !== undefined, {
+    onTouch(point) {
+      const { date, isBlankSlot } = dayAt(point);
+      drag.current = isBlankSlot ? {} : { first: date };
+    },
+    onMove(point) {
+      const { first, last = first } = drag.current;
+      const { date } = dayAt(point);
+      if (!mode || !first || date === last) return;
+      drag.current = { first, last: date };
+      previewDrag(between(first, date), mode);
+    },
+    onRelease(_, completed) {
+      const { first, last } = drag.current;
+      previewDrag();
+      if (!mode || !completed || !first) return;
+      if (last) onHeldBack(fillRange(between(first, last), mode));
+      // A finger that only slipped within one cell meant a tap.
+      else onTap(first);
+    },
+  });
 }

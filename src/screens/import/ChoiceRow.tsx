@@ -4,6 +4,7 @@ import { Chip } from 'react-native-paper';
 import { Icon, type IconName } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { TapShield } from '../../components/gestures/TapShield';
+import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
@@ -26,6 +27,7 @@ function Choice({
   const color = hue ? hues[hue].onFill : colors.text;
   return (
     <Chip
+      theme={usePaperTheme()}
       accessibilityLabel={spokenLabel}
       icon={icon && (() => <Icon name={icon} size={15} color={color} />)}
       maxFontSizeMultiplier={TEXT_GROWTH.large}

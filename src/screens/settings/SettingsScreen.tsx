@@ -14,9 +14,9 @@ export function SettingsScreen() {
   const unreadable = useAppState(areSettingsUnreadable);
   return (
     <TabScreen title="Settings" icon="settings">
-      <AppearanceCard />
       {!unreadable && <WorkWeekCard />}
       <ReminderCard />
+      <AppearanceCard />
       <DataCard />
       <Card>
         <LinkRow

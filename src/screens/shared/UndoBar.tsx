@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { TapShield } from '../../components/gestures/TapShield';
-import { useLaggingState } from '../../hooks/useAppStore';
+import { useAppState } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
-import { useSettled } from '../../hooks/useSettled';
+import { usePainted } from '../../hooks/usePainted';
 import { UndoSnackbar } from './UndoSnackbar';
 
 /** The snackbar, at an edge of its parent. A long message grows upwards, away from the buttons below. */
 export function UndoBar({ edge }: { edge: { top: number } | { bottom: number } }) {
   const { width } = useLayout();
-  const message = useLaggingState((state) => state.message);
-  const prepared = useSettled();
+  const message = useAppState((state) => state.message);
+  const prepared = usePainted();
   return (
     <View role="log" style={[styles.place, edge, { width }]}>
       <View style={message ? styles.bar : styles.hidden}>

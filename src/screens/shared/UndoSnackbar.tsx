@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { Snackbar } from 'react-native-paper';
 import { Text } from '../../components/basics/Text';
-import { useActions, useLaggingState } from '../../hooks/useAppStore';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import { usePaperTheme } from '../../theme/paperTheme';
 import { RADIUS, SIZE, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -9,7 +10,7 @@ const LABELS = { undo: 'Undo', redo: 'Redo' };
 
 function Words() {
   const styles = useStyles();
-  const message = useLaggingState((state) => state.message?.text);
+  const message = useAppState((state) => state.message?.text);
   return (
     <Text growth="boxed" style={styles.message}>
       {message}
@@ -22,9 +23,10 @@ export const UndoSnackbar = memo(function UndoSnackbar() {
   const styles = useStyles();
   const actions = useActions();
   // Hidden, it keeps the button that is needed next.
-  const action = useLaggingState(({ message }) => (message ? message.action : 'undo'));
+  const action = useAppState(({ message }) => (message ? message.action : 'undo'));
   return (
     <Snackbar
+      theme={usePaperTheme()}
       visible
       testID="snackbar"
       // The store ends the Undo, which hides the bar.
