@@ -1,15 +1,20 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+import semibold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
+import bold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { loadAsync } from 'expo-font';
-import { FONT } from '../src/theme/scales';
+import { FONT, ICON_FONT } from '../src/theme/scales';
 
 /** A phone has these built in. */
-export const loadFonts = () =>
-  loadAsync({
-    [FONT.regular]: Inter_400Regular,
-    [FONT.semibold]: Inter_600SemiBold,
-    [FONT.bold]: Inter_700Bold,
-    Ionicons,
-  });
+export function loadFonts() {
+  const files = {
+    [FONT.regular]: regular,
+    [FONT.semibold]: semibold,
+    [FONT.bold]: bold,
+    [ICON_FONT]: Ionicons,
+  };
+  for (const [family, url] of Object.entries(files)) {
+    const font = new FontFace(family, `url("${url}")`);
+    document.fonts.add(font);
+    void font.load();
+  }
+}

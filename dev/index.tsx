@@ -12,7 +12,7 @@ import { notifier } from './standIns/notifier';
 import { printer } from './standIns/printer';
 import { storage } from './standIns/storage';
 
-void loadFonts();
+loadFonts();
 
 // On by default on phones. It takes closed tabs out of the page.
 enableScreens();

@@ -23,7 +23,8 @@ export function Preview({ store }: { store: AppStore }) {
   const framed = window.width >= WIDE_WINDOW;
   const width = framed ? PHONE.width : window.width;
   const height = framed ? Math.min(PHONE.height, window.height - 40) : window.height;
-  const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
+  const [x, y] = [(window.width - width) / 2, (window.height - height) / 2];
+  const frame = useMemo(() => ({ x, y, width, height }), [x, y, width, height]);
 
   return (
     <div style={{ ...styles.desk, ...(framed && styles.framedDesk) }}>

@@ -1,5 +1,6 @@
 import type { Changes, DateKey, DateRange, DayEntry, Log, MonthKey } from '../types/model';
 import { byDate, isWithin, monthOf, monthsOf } from './dates';
+import { mergeUnseen } from './entries';
 
 export const entryOn = (log: Log, date: DateKey) => log[monthOf(date)]?.[date];
 
@@ -64,4 +65,13 @@ export function changesBetween(before: Log, after: Log): Changes {
     .flatMap((month) => Object.keys({ ...before[month], ...after[month] }))
     .filter((date) => entryOn(before, date) !== entryOn(after, date));
   return changesFor(dates, (date) => entryOn(after, date));
+}
+
+/** Lays a month's stored entries beneath those that were made while it was unread. */
+export function withStoredMonth(log: Log, month: MonthKey, stored: readonly DayEntry[]): Log {
+  if (stored.length === 0) return log;
+  const entries = { ...log[month] };
+  for (const entry of stored)
+    entries[entry.date] = mergeUnseen(entry, log[month]?.[entry.date]) ?? entry;
+  return { ...log, [month]: entries };
 }

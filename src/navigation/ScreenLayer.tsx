@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { CoverContext, type OpenDialog } from '../components/feedback/CoverContext';
-import { TapShield } from '../components/gestures/TapShield';
+import { FingerShield, noteTouch } from '../components/gestures/FingerShield';
 import { useAppState } from '../hooks/useAppStore';
 
 /**
@@ -42,7 +42,7 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill}>
+      <View style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
         <View
           ref={content}
           // Hiding a flattened view would move its children, a tab's fragment among them, to a new parent.
@@ -59,7 +59,7 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
           <CoverContext value={setDialog}>{children}</CoverContext>
         </View>
         {dialog?.element}
-        {hasChanged && <TapShield key={String(covered)} />}
+        {hasChanged && <FingerShield key={String(covered)} />}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,5 +1,4 @@
 import { monthOf } from '../core/dates';
-import { mergeUnseen } from '../core/entries';
 import { isNewerFormat, SCHEMA_VERSION } from '../core/formats/migrations';
 import {
   isMonthKey,
@@ -11,15 +10,15 @@ import {
 } from '../core/formats/records';
 import { DEFAULT_SETTINGS, readSettings } from '../core/formats/settingsRecord';
 import { isObject, parseJson, type Fields } from '../core/json';
-import { applyChanges, changesFor, entryOn } from '../core/log';
-import type { Changes, Contents, DateKey, DayEntry, Settings } from '../types/model';
+import { applyChanges, withStoredMonth } from '../core/log';
+import type { Changes, Contents, DayEntry, Settings } from '../types/model';
 import type { PendingRecord } from './journal';
 import { FIRST_SNAPSHOT, type Snapshot } from './snapshot';
 
 export interface MemoryListener {
   onSnapshot(snapshot: Snapshot): void;
   /** Stored days have arrived beneath whatever was changed while waiting for them. */
-  onReveal(stored: ReadonlyMap<DateKey, DayEntry>): void;
+  onReveal(stored: readonly DayEntry[]): void;
   /** The log was replaced as a whole, so no earlier change can be taken back. */
   onReplace(): void;
 }
@@ -52,7 +51,7 @@ export function createMemory(listener: MemoryListener) {
   /** Lays records beneath whatever the user changed while waiting for them. */
   function adopt(records: readonly PendingRecord[], patch: Partial<Snapshot> = {}) {
     const before = snapshot;
-    const stored = new Map<DateKey, DayEntry>();
+    const stored: DayEntry[] = [];
     let { settings, damaged, newerFormat, log } = before;
 
     for (const record of records) {
@@ -71,7 +70,8 @@ export function createMemory(listener: MemoryListener) {
       } else if (text !== null) {
         const month = readMonthText(monthOfKey(key), text);
         if (month.damaged) damagedText = text;
-        for (const entry of month.entries) stored.set(entry.date, entry);
+        log = withStoredMonth(log, monthOfKey(key), month.entries);
+        stored.push(...month.entries);
       }
       if (record.whole) whole.add(key);
       if (damagedText === undefined) continue;
@@ -79,11 +79,7 @@ export function createMemory(listener: MemoryListener) {
       damaged = [...damaged, key];
     }
 
-    if (stored.size > 0) {
-      const merged = (date: DateKey) => mergeUnseen(stored.get(date), entryOn(before.log, date));
-      log = applyChanges(log, changesFor([...stored.keys()], merged));
-      listener.onReveal(stored);
-    }
+    listener.onReveal(stored);
     update({ ...patch, settings, damaged, newerFormat, log });
   }
 

@@ -6,7 +6,7 @@ import { mergeUnseen } from '../core/entries';
 import { changesFor, entryOn } from '../core/log';
 import { UPDATE_NEEDED } from '../core/refusal';
 import type { Logbook } from '../storage/logbook';
-import type { Changes, DateKey, DayEntry } from '../types/model';
+import type { Changes, DayEntry } from '../types/model';
 import type { Device } from '../types/services';
 import type { Message, StateStore } from './state';
 
@@ -79,9 +79,14 @@ export function createSteps(state: StateStore, logbook: Logbook, device: Device)
     },
 
     /** Undo must bring back the stored day, not the blank that stood in for it. */
-    rebase(stored: ReadonlyMap<DateKey, DayEntry>) {
+    rebase(stored: readonly DayEntry[]) {
       const over = (changes: Changes) =>
-        changesFor(Object.keys(changes), (date) => mergeUnseen(stored.get(date), changes[date]));
+        changesFor(Object.keys(changes), (date) =>
+          mergeUnseen(
+            stored.find((entry) => entry.date === date),
+            changes[date],
+          ),
+        );
       const rebased = (step: Step) => ({
         ...step,
         before: over(step.before),

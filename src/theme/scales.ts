@@ -8,11 +8,15 @@ export const SIZE = { touch: 44, button: 52, tabBar: 60, content: 560 } as const
 
 export const MOTION_MS = 200;
 
+export const PRESSED_OPACITY = 0.7;
+
 /** The fonts are built into the app. iOS knows each by its PostScript name, and Android by its file's. */
 export const FONT =
   Platform.OS === 'ios'
     ? { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' }
     : { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+
+export const ICON_FONT = 'Ionicons';
 
 export const TYPE = {
   hero: { fontFamily: FONT.bold, fontSize: 40, lineHeight: 46, letterSpacing: -1 },

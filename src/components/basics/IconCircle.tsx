@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { filledWith } from '../../theme/cachedStyle';
 import { RADIUS } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
@@ -13,7 +14,7 @@ interface Props {
 export function IconCircle({ icon, hue, filled }: Props) {
   const { tint, ink, fill, onFill } = useTheme().hues[hue];
   return (
-    <View style={[styles.circle, { backgroundColor: filled ? fill : tint }]}>
+    <View style={[styles.circle, filledWith(filled ? fill : tint)]}>
       <Icon name={icon} size={19} color={filled ? onFill : ink} />
     </View>
   );

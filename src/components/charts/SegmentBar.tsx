@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { filledWith } from '../../theme/cachedStyle';
 import { RADIUS } from '../../theme/scales';
 
 /** From this many segments on, gaps would leave only slivers. */
@@ -6,10 +7,17 @@ const MOST_APART = 27;
 
 export function SegmentBar({ colors }: { colors: readonly string[] }) {
   const apart = colors.length < MOST_APART;
+  const parts = apart ? colors : [...new Set(colors)];
   return (
     <View style={[styles.bar, apart && styles.apart]}>
-      {colors.map((backgroundColor, index) => (
-        <View key={index} style={[styles.segment, apart && styles.round, { backgroundColor }]} />
+      {parts.map((color, index) => (
+        <View
+          key={index}
+          style={[
+            filledWith(color),
+            apart ? styles.segment : { flex: colors.filter((other) => other === color).length },
+          ]}
+        />
       ))}
     </View>
   );
@@ -18,6 +26,5 @@ export function SegmentBar({ colors }: { colors: readonly string[] }) {
 const styles = StyleSheet.create({
   bar: { height: 8, flexDirection: 'row', overflow: 'hidden', borderRadius: RADIUS.round },
   apart: { gap: 3 },
-  segment: { flex: 1 },
-  round: { borderRadius: RADIUS.round },
+  segment: { flex: 1, borderRadius: RADIUS.round },
 });

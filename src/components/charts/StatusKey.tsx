@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_INFO } from '../../constants/statuses';
+import { filledWith } from '../../theme/cachedStyle';
 import { useTheme } from '../../theme/useTheme';
 import type { Status } from '../../types/model';
 import { Text } from '../basics/Text';
@@ -16,7 +17,7 @@ export const StatusKey = memo(function StatusKey({
   const { hues } = useTheme();
   return (
     <View style={styles.key}>
-      <View style={[styles.swatch, { backgroundColor: hues[status].fill }]} />
+      <View style={[styles.swatch, filledWith(hues[status].fill)]} />
       <Text variant="caption" tone="muted" growth="boxed">
         {STATUS_INFO[status].label}
         {count !== undefined && <Text variant="strong" growth="boxed">{` ${count}`}</Text>}

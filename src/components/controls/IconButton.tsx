@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -13,7 +14,7 @@ interface Props {
   testID?: string;
 }
 
-export function IconButton({ icon, label, tinted, ...rest }: Props) {
+export const IconButton = memo(function IconButton({ icon, label, tinted, ...rest }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -22,7 +23,7 @@ export function IconButton({ icon, label, tinted, ...rest }: Props) {
       <Icon name={icon} size={tinted ? 19 : 21} color={colors.accent} />
     </Tappable>
   );
-}
+});
 
 export function CloseButton({ onPress, label = 'Close' }: { onPress(): void; label?: string }) {
   const styles = useStyles();

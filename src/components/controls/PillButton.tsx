@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { colored, filledWith } from '../../theme/cachedStyle';
 import { RADIUS, SIZE, SPACE } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from '../basics/Icon';
@@ -23,9 +24,9 @@ export const PillButton = memo(function PillButton(props: Props) {
   const color = filled ? accent.onFill : accent.ink;
   return (
     <Tappable style={styles.target} {...rest}>
-      <View style={[styles.pill, { backgroundColor: filled ? accent.fill : accent.tint }]}>
+      <View style={[styles.pill, filledWith(filled ? accent.fill : accent.tint)]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" growth="boxed" style={{ color }}>
+        <Text variant="label" growth="boxed" style={colored(color)}>
           {label}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { PRESSED_OPACITY } from '../../theme/scales';
 
 interface Props extends Omit<PressableProps, 'style'> {
   /** For a button that is one of a set of choices, or a toggle. */
@@ -26,6 +27,6 @@ export function Tappable({ selected, style, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.7 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { cachedStyle, colored } from '../../theme/cachedStyle';
 import { RADIUS, SPACE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
@@ -41,9 +42,11 @@ export function Tile(props: Props) {
       selected={selected}
       style={[
         styles.tile,
-        { minHeight: height, backgroundColor: filled ? fill : tint },
-        selected && { boxShadow: glow },
-        suggested && { boxShadow: `inset 0 0 0 2px ${fill}` },
+        face(
+          height,
+          filled ? fill : tint,
+          selected ? glow : suggested ? `inset 0 0 0 2px ${fill}` : undefined,
+        ),
       ]}
       {...rest}
     >
@@ -51,19 +54,20 @@ export function Tile(props: Props) {
       <Text
         variant={height > 56 ? 'strong' : 'label'}
         growth="boxed"
-        style={filled && { color: onFill }}
+        style={filled && colored(onFill)}
       >
         {label}
       </Text>
-      <Icon
-        name="checkmark-circle"
-        size={15}
-        color={selected ? onFill : 'transparent'}
-        style={styles.check}
-      />
+      {selected && <Icon name="checkmark-circle" size={15} color={onFill} style={styles.check} />}
     </Tappable>
   );
 }
+
+const face = cachedStyle((minHeight: number, backgroundColor: string, boxShadow?: string) => ({
+  minHeight,
+  backgroundColor,
+  boxShadow,
+}));
 
 const styles = StyleSheet.create({
   tile: {

@@ -112,7 +112,7 @@ export function Pager({
 
   const drawn = new Set([
     ...(swipe === 'none' ? [index] : around(index)),
-    ...(restingOn === undefined ? [] : around(restingOn)),
+    ...around(index).filter((page) => restingOn !== undefined && around(restingOn).includes(page)),
   ]);
   const pages = [...drawn].filter((page) => page >= 0 && page <= lastIndex).sort((a, b) => a - b);
 

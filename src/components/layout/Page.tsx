@@ -16,14 +16,14 @@ export interface PageProps extends PropsWithChildren {
 export function Page({ title, icon, actions, children }: PageProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { insets, width, titleHeight } = useLayout();
+  const { insets, width, narrow, titleHeight } = useLayout();
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[styles.titleRow, { width, height: titleHeight }]}>
         {icon && <Icon name={icon} size={25} color={colors.accent} style={styles.icon} />}
         <ArrivalHeading
           aria-live="polite"
-          variant="title"
+          variant={narrow ? 'heading' : 'title'}
           growth="boxed"
           numberOfLines={1}
           style={styles.fill}

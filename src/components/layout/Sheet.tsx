@@ -1,4 +1,4 @@
-import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,19 +16,24 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
   footer: ReactNode;
   onClose(): void;
+  /** Once this is given, the sheet sinks out of view and then calls it. */
+  onSunk?(): void;
 }
 
 const SWIPE_DOWN: PanSetup = (pan) => pan.withTestId('sheet-swipe').activeOffsetY(8);
-const RISE = 36;
 const DISMISS_DISTANCE = 90;
 
 /** The body of a transparent modal. Close, the backdrop and a swipe all ask to close it. */
-export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
+export function Sheet({ title, subtitle, footer, onClose, onSunk, children }: Props) {
   const styles = useStyles();
-  const { insets, width } = useLayout();
-  const [drop, moveTo] = useMotion(RISE);
+  const { insets, width, height } = useLayout();
+  const [drop, moveTo] = useMotion(height);
+  const shade = useMemo(
+    () => drop.interpolate({ inputRange: [0, height], outputRange: [1, 0] }),
+    [drop, height],
+  );
 
-  useLayoutEffect(() => moveTo(0), [moveTo]);
+  useLayoutEffect(() => moveTo(onSunk ? height : 0, onSunk), [height, moveTo, onSunk]);
 
   const pan = usePan(SWIPE_DOWN, true, {
     onMove: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
@@ -40,7 +45,8 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   });
 
   return (
-    <View style={[styles.scrim, { paddingTop: insets.top + SPACE.sm }]}>
+    <View style={[styles.screen, { paddingTop: insets.top + SPACE.sm }, onSunk && styles.sinking]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shade }]} />
       <Pressable
         testID="sheet-backdrop"
         aria-hidden
@@ -87,7 +93,9 @@ export function UnderSave({ children }: PropsWithChildren) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.scrim },
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  sinking: { pointerEvents: 'box-only' },
+  scrim: { backgroundColor: colors.scrim },
   sheet: {
     alignSelf: 'center',
     flexShrink: 1,

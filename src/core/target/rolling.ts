@@ -42,10 +42,12 @@ const totalOfBest = ({ best }: OfficeTarget, surpluses: readonly number[]) =>
 export function judgeRun(source: DaySource, window: TargetWindow) {
   const { target } = window;
   const weeks = weeksIn(source, window, runOf(target, window));
-  const surplusesWith = (extra: number) =>
-    weeks.map((week, index) =>
-      surplusOf(target, week, (week.done + (index === weeks.length - 1 ? extra : 0)) * DAY),
-    );
+  const earlier = weeks.slice(0, -1).map((week) => surplusOf(target, week));
+  const last = weeks.at(-1) as Week;
+  const surplusesWith = (extra: number) => [
+    ...earlier,
+    surplusOf(target, last, (last.done + extra) * DAY),
+  ];
   const totalWith = (extra: number) => totalOfBest(target, surplusesWith(extra));
 
   const reachable = totalWith(Infinity) >= 0;

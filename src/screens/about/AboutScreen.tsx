@@ -25,13 +25,19 @@ export function AboutScreen() {
           icon="phone-portrait"
           hue="accent"
           title="Days and settings"
-          caption="Only in the app on this phone, outside its cloud backup. A new phone needs an export."
+          caption="Only in the app on this phone, outside its cloud backup. So is the safety copy that guards them."
         />
         <Row
           icon="folder"
           hue="amber"
-          title="Exports and backups"
-          caption="In the app’s own folder, until you share them. An iPhone’s own backup can include that folder."
+          title="Exports and reports"
+          caption="In the app’s own folders, until you share them. An iPhone’s own backup can include exports."
+        />
+        <Row
+          icon="sync"
+          hue="WFH"
+          title="Automatic backup"
+          caption="Off until you turn it on. Then on Android it goes to your folder, and on an iPhone into Files and the phone’s own backup."
         />
         <Row
           icon="cloud-offline"
@@ -41,7 +47,8 @@ export function AboutScreen() {
         />
       </Card>
       <Text variant="caption" tone="muted" centered>
-        Set in Inter (SIL Open Font License), with Ionicons (MIT License).
+        Set in Inter (SIL Open Font License), with Ionicons (MIT License). Public holidays are
+        adapted from date-holidays by commenthol and contributors (CC BY-SA 4.0).
       </Text>
     </ModalScreen>
   );

@@ -6,7 +6,7 @@ import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusDots } from '../../components/controls/StatusDots';
 import { TextField } from '../../components/controls/TextField';
-import { Sheet, UnderSave } from '../../components/layout/Sheet';
+import { UnderSave } from '../../components/layout/Sheet';
 import { Spread } from '../../components/layout/Spread';
 import { MAX_NAME_LENGTH, MAX_RANGE_DAYS } from '../../constants/limits';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
@@ -19,15 +19,12 @@ import { useActions, useAppState, useSetting } from '../../hooks/useAppStore';
 import { SPACE } from '../../theme/scales';
 import type { Allowance } from '../../types/model';
 import type { StackRoutes } from '../../types/routes';
-import { DiscardGuard } from '../shared/DiscardGuard';
 import { MomentRow } from '../shared/MomentRow';
+import { SheetScreen } from '../shared/SheetScreen';
 import { useFinish } from '../shared/useFinish';
 
 /** Edits the allowance at `index`, or adds one there. */
-export function AllowanceSheet({
-  route,
-  navigation,
-}: NativeStackScreenProps<StackRoutes, 'Allowance'>) {
+export function AllowanceSheet({ route }: NativeStackScreenProps<StackRoutes, 'Allowance'>) {
   const { allowance: first, index } = route.params;
   const { updateSettings } = useActions();
   const { finished, finish } = useFinish();
@@ -55,9 +52,13 @@ export function AllowanceSheet({
     );
 
   return (
-    <Sheet
+    <SheetScreen
       title="Allowance"
-      onClose={navigation.goBack}
+      unsaved={
+        !finished &&
+        !isSameJson(allowance, first) &&
+        'Your changes to this allowance are not saved.'
+      }
       footer={
         <>
           <Button
@@ -120,11 +121,7 @@ export function AllowanceSheet({
           />
         </View>
       </View>
-      <DiscardGuard
-        active={!finished && !isSameJson(allowance, first)}
-        message="Your changes to this allowance are not saved."
-      />
-    </Sheet>
+    </SheetScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Pager } from '../../components/gestures/Pager';
@@ -11,7 +11,6 @@ import { useLayout } from '../../hooks/useLayout';
 import type { HeldBack } from '../../store/entryActions';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { DateKey, FillMode, MonthKey } from '../../types/model';
-import { GridContext } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { MonthStrip } from './MonthStrip';
@@ -23,7 +22,7 @@ interface Props {
   /** Set while Quick fill is on. */
   fillMode: FillMode | undefined;
   gridHeight: number;
-  onMonthChange(month: MonthKey): void;
+  onMonthChange(change: (month: MonthKey) => MonthKey): void;
   onToday(): void;
   onHeldBack(dates: HeldBack): void;
 }
@@ -44,13 +43,13 @@ export const MonthCard = memo(function MonthCard(props: Props) {
       fillMode ? onHeldBack(fillDay(date, fillMode)) : navigation.navigate('Day', { date }),
     [fillDay, fillMode, navigation, onHeldBack],
   );
-  const grid = useMemo(
-    () => ({ today, compact, onPress: (date: DateKey) => isEndOfPan() || tapDay(date) }),
-    [compact, tapDay, today],
-  );
+  const pressDay = useCallback((date: DateKey) => isEndOfPan() || tapDay(date), [tapDay]);
 
   const fillDrag = useFillDrag({ month, mode: fillMode, width, height, onTap: tapDay, onHeldBack });
-  const showPage = useCallback((index: number) => onMonthChange(monthAt(index)), [onMonthChange]);
+  const showPage = useCallback(
+    (index: number) => onMonthChange(() => monthAt(index)),
+    [onMonthChange],
+  );
 
   return (
     <Card style={[styles.card, compact && styles.compact]}>
@@ -59,20 +58,26 @@ export const MonthCard = memo(function MonthCard(props: Props) {
         onPress={fillMode && ((weekday) => onHeldBack(fillWeekday(month, weekday, fillMode)))}
         clears={fillMode === 'CLEAR'}
       />
-      <GridContext value={grid}>
-        <GestureDetector gesture={fillDrag}>
-          <View collapsable={false}>
-            <Pager
-              index={monthIndex(month)}
-              lastIndex={LAST_MONTH_INDEX}
-              width={width}
-              swipeEnabled={!fillMode}
-              onChange={showPage}
-              renderPage={(index) => <MonthGrid month={monthAt(index)} height={height} />}
-            />
-          </View>
-        </GestureDetector>
-      </GridContext>
+      <GestureDetector gesture={fillDrag}>
+        <View collapsable={false}>
+          <Pager
+            index={monthIndex(month)}
+            lastIndex={LAST_MONTH_INDEX}
+            width={width}
+            swipeEnabled={!fillMode}
+            onChange={showPage}
+            renderPage={(index) => (
+              <MonthGrid
+                month={monthAt(index)}
+                height={height}
+                today={today}
+                small={compact}
+                onPress={pressDay}
+              />
+            )}
+          />
+        </View>
+      </GestureDetector>
       <MonthStrip month={month} />
     </Card>
   );

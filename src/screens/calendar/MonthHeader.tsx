@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
@@ -15,7 +16,7 @@ import type { MonthKey } from '../../types/model';
 
 interface Props {
   month: MonthKey;
-  onChange(month: MonthKey): void;
+  onChange(change: (month: MonthKey) => MonthKey): void;
   onToday(): void;
 }
 
@@ -27,6 +28,8 @@ export function MonthHeader({ month, onChange, onToday }: Props) {
   const { colors } = useTheme();
   const { width } = useLayout();
   const name = formatMonth(month);
+  const showPrevious = useCallback(() => onChange((shown) => shiftMonth(shown, -1)), [onChange]);
+  const showNext = useCallback(() => onChange((shown) => shiftMonth(shown, 1)), [onChange]);
   useAnnouncement(name);
   return (
     <View style={styles.row}>
@@ -51,13 +54,13 @@ export function MonthHeader({ month, onChange, onToday }: Props) {
         icon="chevron-back"
         label="Previous month"
         disabled={monthIndex(month) <= 0}
-        onPress={() => onChange(shiftMonth(month, -1))}
+        onPress={showPrevious}
       />
       <IconButton
         icon="chevron-forward"
         label="Next month"
         disabled={monthIndex(month) >= LAST_MONTH_INDEX}
-        onPress={() => onChange(shiftMonth(month, 1))}
+        onPress={showNext}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusButtons } from '../../components/controls/StatusButtons';
 import { TextField } from '../../components/controls/TextField';
-import { Sheet, UnderSave } from '../../components/layout/Sheet';
+import { UnderSave } from '../../components/layout/Sheet';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { dayOn } from '../../core/day';
 import { cleanNote, joinNotes } from '../../core/notes';
@@ -14,10 +14,10 @@ import { useLayout } from '../../hooks/useLayout';
 import type { Status } from '../../types/model';
 import type { StackRoutes } from '../../types/routes';
 import { DeleteNotesDialog } from '../shared/DeleteNotesDialog';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { SheetScreen } from '../shared/SheetScreen';
 import { useFinish } from '../shared/useFinish';
 
-export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Day'>) {
+export function DaySheet({ route }: NativeStackScreenProps<StackRoutes, 'Day'>) {
   const { date } = route.params;
   const { saveDay, deleteDay } = useActions();
   const { compact } = useLayout();
@@ -35,10 +35,10 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
   const remove = () => finish(() => deleteDay(date));
 
   return (
-    <Sheet
+    <SheetScreen
       title={weekdayName(weekday)}
       subtitle={dotted(formatDate(date), holiday)}
-      onClose={navigation.goBack}
+      unsaved={edited && !finished && 'Your changes to this day are not saved.'}
       footer={
         <>
           <Button
@@ -87,13 +87,9 @@ export function DaySheet({ route, navigation }: NativeStackScreenProps<StackRout
         onChangeText={(text) => setTyped({ text, over: entry?.note })}
         style={{ height: compact ? 75 : 96 }}
       />
-      <DiscardGuard
-        active={edited && !finished}
-        message="Your changes to this day are not saved."
-      />
       {deleting && !finished && (
         <DeleteNotesDialog dates={[date]} onCancel={() => setDeleting(false)} onConfirm={remove} />
       )}
-    </Sheet>
+    </SheetScreen>
   );
 }

@@ -3,18 +3,14 @@ import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/controls/TextField';
 import { SwitchRow } from '../../components/layout/Row';
-import { Sheet } from '../../components/layout/Sheet';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useActions, useSetting } from '../../hooks/useAppStore';
 import type { StackRoutes } from '../../types/routes';
-import { DiscardGuard } from '../shared/DiscardGuard';
 import { MomentRow } from '../shared/MomentRow';
+import { SheetScreen } from '../shared/SheetScreen';
 import { useFinish } from '../shared/useFinish';
 
-export function OwnHolidaySheet({
-  route,
-  navigation,
-}: NativeStackScreenProps<StackRoutes, 'OwnHoliday'>) {
+export function OwnHolidaySheet({ route }: NativeStackScreenProps<StackRoutes, 'OwnHoliday'>) {
   const { updateSettings } = useActions();
   const others = useSetting('ownHolidays') ?? [];
   const { finished, finish } = useFinish();
@@ -27,9 +23,9 @@ export function OwnHolidaySheet({
     });
 
   return (
-    <Sheet
+    <SheetScreen
       title="Add a holiday"
-      onClose={navigation.goBack}
+      unsaved={name.trim() !== '' && !finished && 'This holiday is not saved.'}
       footer={<Button label="Save" onPress={() => finish(add)} />}
     >
       <MomentRow mode="date" title="Date" label="Date" value={date} onChange={setDate} />
@@ -47,7 +43,6 @@ export function OwnHolidaySheet({
         value={name}
         onChangeText={setName}
       />
-      <DiscardGuard active={name.trim() !== '' && !finished} message="This holiday is not saved." />
-    </Sheet>
+    </SheetScreen>
   );
 }

@@ -5,7 +5,7 @@ import { shapeOf } from '../../core/transfer/csvTable';
 import { useActions } from '../../hooks/useAppStore';
 import type { StackRoutes } from '../../types/routes';
 import type { ImportSource } from '../../types/transfer';
-import { DiscardGuard } from '../shared/DiscardGuard';
+import { ExitGuard } from '../shared/ExitGuard';
 import { ImportPreview } from './ImportPreview';
 import { ImportResult, type Outcome } from './ImportResult';
 import { SourcePicker } from './SourcePicker';
@@ -54,7 +54,7 @@ export function ImportScreen({ route, navigation }: NativeStackScreenProps<Stack
         <SourcePicker pasted={pasted} onPaste={setPasted} onChoose={choose} />
       )}
       <TapShield after={previewing} />
-      <DiscardGuard active={pasted !== ''} message="The text you entered has not been imported." />
+      <ExitGuard unsaved={pasted !== '' && 'The text you entered has not been imported.'} />
     </>
   );
 }

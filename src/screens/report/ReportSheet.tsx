@@ -6,15 +6,15 @@ import { Progress } from '../../components/charts/Meter';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { CheckRow } from '../../components/layout/Row';
-import { Sheet } from '../../components/layout/Sheet';
 import { formatRange } from '../../core/wording';
 import { useActions } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { useTheme } from '../../theme/useTheme';
 import type { StackRoutes } from '../../types/routes';
+import { SheetScreen } from '../shared/SheetScreen';
 import { useOwnerName } from '../shared/useOwnerName';
 
-export function ReportSheet({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Report'>) {
+export function ReportSheet({ route }: NativeStackScreenProps<StackRoutes, 'Report'>) {
   const { range } = route.params;
   const { shareReport } = useActions();
   const { hues } = useTheme();
@@ -31,10 +31,10 @@ export function ReportSheet({ route, navigation }: NativeStackScreenProps<StackR
   }
 
   return (
-    <Sheet
+    <SheetScreen
       title="Report"
       subtitle={formatRange(range)}
-      onClose={navigation.goBack}
+
       footer={
         <>
           {failure && <Banner {...failure} />}
@@ -54,6 +54,6 @@ export function ReportSheet({ route, navigation }: NativeStackScreenProps<StackR
         <CheckRow label="Include notes" value={notes} onChange={setNotes} />
       </View>
       {owner.field}
-    </Sheet>
+    </SheetScreen>
   );
 }

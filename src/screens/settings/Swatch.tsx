@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/basics/Icon';
 import { Tappable } from '../../components/controls/Tappable';
+import { filledWith } from '../../theme/cachedStyle';
 import { textOn } from '../../theme/color';
 import { RADIUS, SIZE } from '../../theme/scales';
 
@@ -28,7 +29,7 @@ export function Swatch({ name, color, columns, selected, icon, onPress }: Props)
         collapsable={false}
         style={[styles.ring, selected && [styles.selected, { borderColor: color }]]}
       >
-        <View style={[styles.disc, { backgroundColor: color }]}>
+        <View style={[styles.disc, filledWith(color)]}>
           {mark && <Icon name={mark} size={18} color={textOn(color)} />}
         </View>
       </View>

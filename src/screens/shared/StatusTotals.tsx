@@ -3,10 +3,9 @@ import { Caption } from '../../components/basics/Caption';
 import { StatusKey } from '../../components/charts/StatusKey';
 import { Spread } from '../../components/layout/Spread';
 import { STATUSES } from '../../constants/statuses';
-import { describeUnknown } from '../../core/day';
+import { daysIn, describeUnknown } from '../../core/day';
 import { countStatuses } from '../../core/entries';
-import { entriesWithin } from '../../core/log';
-import { unknownMonthIn } from '../../core/summary';
+import { entriesOf, unknownMonthIn } from '../../core/summary';
 import { spokenCounts } from '../../core/wording';
 import { useDaySource } from '../../hooks/useDaySource';
 import type { DateRange } from '../../types/model';
@@ -22,7 +21,7 @@ export function StatusTotals({ name, range, ...rest }: Props) {
   const source = useDaySource();
   const month = unknownMonthIn(source, range);
   const unknown = month && describeUnknown(source, month);
-  const counts = countStatuses(entriesWithin(source.log, range));
+  const counts = countStatuses(entriesOf(daysIn(source, range)));
   return (
     <Spread
       accessible

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-/** Makes a form's change once, and leaves a render later, when its DiscardGuard has let go. */
+/** Makes a form's change once, and leaves a render later, when its guard has let go. */
 export function useFinish() {
   const navigation = useNavigation();
   const [finished, setFinished] = useState(false);

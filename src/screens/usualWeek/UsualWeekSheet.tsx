@@ -3,12 +3,12 @@ import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusDots } from '../../components/controls/StatusDots';
-import { Sheet } from '../../components/layout/Sheet';
 import { Spread } from '../../components/layout/Spread';
 import { weekOrder } from '../../core/dates';
 import { weekdayName } from '../../core/wording';
 import { useActions, useSetting } from '../../hooks/useAppStore';
 import type { Status } from '../../types/model';
+import { SheetScreen } from '../shared/SheetScreen';
 
 export function UsualWeekSheet() {
   const navigation = useNavigation();
@@ -24,9 +24,9 @@ export function UsualWeekSheet() {
   }
 
   return (
-    <Sheet
+    <SheetScreen
       title="Usual week"
-      onClose={navigation.goBack}
+
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       <Caption>
@@ -46,6 +46,6 @@ export function UsualWeekSheet() {
             />
           </Spread>
         ))}
-    </Sheet>
+    </SheetScreen>
   );
 }
