@@ -54,14 +54,16 @@ function drive(page, url) {
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
     },
 
+    /** The moment to pause at can have passed by the time that a busy page hears of it. */
+    pauseClock: () =>
+      expect(async () => page.clock.pauseAt(await page.evaluate(() => Date.now() + 500))).toPass(),
+
     /** Holds the clock between the two taps, so that a slow machine cannot draw them apart. */
     async doubleTap(target, appears, across = 0.5) {
       await target.hover();
       const { x, y, width, height } = await target.boundingBox();
       const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
-      await expect(async () =>
-        page.clock.pauseAt(await page.evaluate(() => Date.now() + 500)),
-      ).toPass();
+      await this.pauseClock();
       await tap();
       for (let wait = 0; wait < 4; wait++) await page.clock.runFor(40);
       await expect(appears).toBeVisible();

@@ -164,3 +164,26 @@ test('a day can be edited by keyboard alone, and focus comes back to it', async 
     await page.keyboard.press(key);
   await expect(app.button('Tuesday 2 March 2027, work from home, has a note')).toBeFocused();
 });
+
+test('a sheet rises from below the screen, and sinks all the way before it goes', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.open();
+  await page.evaluate(() => {
+    window.tops = [];
+    new MutationObserver(() => {
+      const sheet = document.querySelector('[role=dialog]');
+      if (sheet) window.tops.push(sheet.getBoundingClientRect().top);
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
+  await app.day('2027-03-01').tap();
+  await app.button('Close').hover();
+  await app.pauseClock();
+  await page.keyboard.press('Escape');
+  for (let frame = 0; frame < 20; frame++) await page.clock.runFor(16);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const tops = await page.evaluate(() => window.tops);
+  expect([tops[0] >= 844, Math.min(...tops) < 600, tops.at(-1) >= 844]).toEqual([true, true, true]);
+});

@@ -51,13 +51,17 @@ export const TOURS = {
   async 'the calendar and summary'(app, page, stop) {
     const entries = HISTORY.filter(({ date }) => date !== '2027-03-17' && date !== '2027-03-18');
     const longNote = entry('2027-03-10', 'OTHER', 'A long day of talks. '.repeat(24).slice(0, 500));
-    await app.open({ entries: [...entries, longNote], settings: SAMPLE_SETTINGS });
+    await app.open({
+      entries: [...entries, longNote],
+      settings: { ...SAMPLE_SETTINGS, lastShared: '2027-03-01' },
+    });
     await app.text('Yesterday').waitFor();
     await stop('calendar-missed');
     await app.tap('missed-WFH');
     await app.tap('today-WFO');
-    await stop('calendar');
+    await stop('calendar-marked');
     await page.clock.fastForward(5000);
+    await stop('calendar');
     await app.press('Quick fill');
     await app.tap('fill-LEAVE');
     await app.press('Next month');

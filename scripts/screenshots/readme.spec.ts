@@ -3,9 +3,9 @@ import { test } from '../../e2e/app';
 import { TOURS } from '../../e2e/tours';
 
 const PICTURES = [
-  ['the calendar and summary', 'light', ['calendar', 'year']],
+  ['the calendar and summary', 'light', ['calendar', 'target']],
   ['the calendar and summary', 'dark', ['summary']],
-  ['settings and files', 'dark', ['settings']],
+  ['looking back', 'dark', ['days']],
 ];
 
 for (const [tour, colorScheme, screens] of PICTURES) {

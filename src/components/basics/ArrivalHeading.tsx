@@ -19,7 +19,7 @@ export function ArrivalHeading({
   }, []);
   return (
     <View ref={heading} accessible role="heading" style={style}>
-      <Text {...text} />
+      <Text {...text} role={undefined} />
     </View>
   );
 }

@@ -4,24 +4,29 @@ import { useLayout } from '../../hooks/useLayout';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { ArrivalHeading } from '../basics/ArrivalHeading';
 import { Icon, type IconName } from '../basics/Icon';
+import { Text } from '../basics/Text';
 import { SCROLL_EVENT_MS, useScrollDivider } from './useScrollDivider';
 
 export interface PageProps extends PropsWithChildren {
   title: string;
   icon?: IconName;
   actions?: ReactNode;
+  /** For a page that covers another: a screen reader moves to its title. */
+  takesFocus?: boolean;
 }
 
 /** A title row under the status bar, over whatever the screen holds. */
-export function Page({ title, icon, actions, children }: PageProps) {
+export function Page({ title, icon, actions, takesFocus, children }: PageProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { insets, width, narrow, titleHeight } = useLayout();
+  const Heading = takesFocus ? ArrivalHeading : Text;
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <View style={[styles.titleRow, { width, height: titleHeight }]}>
         {icon && <Icon name={icon} size={25} color={colors.accent} style={styles.icon} />}
-        <ArrivalHeading
+        <Heading
+          role="heading"
           aria-live="polite"
           variant={narrow ? 'heading' : 'title'}
           growth="boxed"
@@ -29,7 +34,7 @@ export function Page({ title, icon, actions, children }: PageProps) {
           style={styles.fill}
         >
           {title}
-        </ArrivalHeading>
+        </Heading>
         {actions}
       </View>
       {children}

@@ -22,6 +22,7 @@ export function ModalScreen({ title, actions, header, footer, list, children }: 
   const { insets, width } = useLayout();
   return (
     <Page
+      takesFocus
       title={title}
       actions={
         <>
