@@ -99,9 +99,12 @@ test('a banner that comes or goes moves nothing while Undo shows', async ({ app,
   await expect.poll(place).not.toEqual(before);
   const underBanner = await place();
   await app.tap('today-WFH');
-  await app.button('Undo').waitFor();
+  await app.pauseClock();
+  await app.press('Retry');
+  await expect(page.getByText('Tried again once')).toBeVisible();
   await app.failWrites(false);
-  await app.doubleTap(app.button('Retry'), app.text('Everything is saved'));
+  await app.button('Retry').dblclick();
+  await expect(app.text('Everything is saved')).toBeVisible();
   expect(await place()).toEqual(underBanner);
   expect((await app.stored('entries:2027-03'))['2027-03-18'].status).toBe('WFH');
 });

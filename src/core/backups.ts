@@ -1,5 +1,4 @@
 import type { AutoBackup, DateKey, Settings } from '../types/model';
-import type { BackupPlace } from '../types/services';
 import { shiftDate } from './dates';
 import type { DaySource } from './day';
 import { countEntries } from './log';
@@ -40,8 +39,3 @@ export function backupsToKeep(files: AutoBackup['files']) {
   const fullest = best([...files].reverse(), ({ days }) => days);
   return files.filter((file) => file === fullest || daily.includes(file));
 }
-
-export const describeBackupPlace = ({ isChosenByUser }: BackupPlace) =>
-  isChosenByUser
-    ? 'To a folder that you pick, each time you leave after a change'
-    : 'To Dayperch’s folder in Files, which your iPhone’s own backup carries';

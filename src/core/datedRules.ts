@@ -4,7 +4,7 @@ import type { DatedRule, DateKey, DateRange, EarlierValue, Settings } from '../t
 import { earlierOf, shiftDate } from './dates';
 import { isSameJson } from './json';
 
-export interface RuleSpan<Rule extends DatedRule> extends DateRange {
+interface RuleSpan<Rule extends DatedRule> extends DateRange {
   value: Settings[Rule];
 }
 

@@ -22,9 +22,9 @@ export interface PendingWork {
   unusedBackup?: string;
 }
 
-export const NO_WORK: PendingWork = { records: [] };
+const NO_WORK: PendingWork = { records: [] };
 
-export const isNoWork = ({ records, erasing, unusedBackup }: PendingWork) =>
+const isNoWork = ({ records, erasing, unusedBackup }: PendingWork) =>
   records.length === 0 && !erasing && unusedBackup === undefined;
 
 /**

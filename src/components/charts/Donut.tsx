@@ -4,6 +4,7 @@ import { donutArcs } from '../../core/donut';
 import { counted, plural, spokenCounts } from '../../core/wording';
 import { useTheme } from '../../theme/useTheme';
 import type { StatusCounts } from '../../types/model';
+import { Caption } from '../basics/Caption';
 import { Text } from '../basics/Text';
 
 const RING_RADIUS = 42;
@@ -40,9 +41,7 @@ export function Donut({ counts, size }: { counts: StatusCounts; size: number }) 
         <Text variant="display" growth="boxed">
           {total}
         </Text>
-        <Text variant="caption" tone="muted" growth="boxed">
-          {plural(total, 'day')}
-        </Text>
+        <Caption growth="boxed">{plural(total, 'day')}</Caption>
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TEXT_GROWTH, TYPE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Caption } from '../basics/Caption';
 import { Text } from '../basics/Text';
 
 interface Props extends TextInputProps {
@@ -18,13 +19,11 @@ export function TextField({ label, error, style, ...input }: Props) {
   return (
     <View style={[styles.well, focused && styles.focused]}>
       <View style={styles.captions}>
-        <Text aria-hidden variant="caption" tone="muted" growth="large" style={styles.label}>
+        <Caption aria-hidden growth="large" style={styles.label}>
           {label}
-        </Text>
+        </Caption>
         {input.maxLength !== undefined && (
-          <Text variant="caption" tone="muted" growth="large">
-            {`${input.value.length}/${input.maxLength}`}
-          </Text>
+          <Caption growth="large">{`${input.value.length}/${input.maxLength}`}</Caption>
         )}
       </View>
       <TextInput

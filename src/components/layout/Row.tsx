@@ -12,6 +12,7 @@ import { usePaperTheme } from '../../theme/paperTheme';
 import { SIZE, SPACE } from '../../theme/scales';
 import type { HueName } from '../../theme/types';
 import { useTheme } from '../../theme/useTheme';
+import { Caption } from '../basics/Caption';
 import { Icon, type IconName } from '../basics/Icon';
 import { IconCircle } from '../basics/IconCircle';
 import { Text } from '../basics/Text';
@@ -41,11 +42,7 @@ export function Row({
         <Text variant="strong" tone={hue === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
-        {caption !== undefined && (
-          <Text variant="caption" tone="muted">
-            {caption}
-          </Text>
-        )}
+        {caption !== undefined && <Caption>{caption}</Caption>}
       </View>
       {children}
     </View>

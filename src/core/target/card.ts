@@ -18,7 +18,7 @@ import { standingIn } from './standing';
 import { isTallied, type Verdict } from './verdict';
 import { hasWeeks, windowUnit, type TargetWindow } from './windows';
 
-export type BarPart = 'done' | 'planned' | 'met' | 'short' | 'empty';
+type BarPart = 'done' | 'planned' | 'met' | 'short' | 'empty';
 
 export interface TargetCardText {
   mood: 'good' | 'open' | 'late' | 'neutral';

@@ -3,7 +3,7 @@ import { isWithin } from '../dates';
 import { daysIn, type Day, type DaySource } from '../day';
 import type { TargetWindow } from './windows';
 
-export interface WindowCount {
+interface WindowCount {
   /** The window's days in the work week, holidays included. */
   scheduled: number;
   /** Those on which the target applies. */

@@ -7,7 +7,7 @@ import { firstShortWeek } from './rolling';
 import { judgeWindow, unknownMonthFor, type Verdict } from './verdict';
 import { automaticStart, windowsOver, type TargetWindow } from './windows';
 
-export type Standing = { target: OfficeTarget } & (
+type Standing = { target: OfficeTarget } & (
   | { kind: 'unknown'; month: MonthKey }
   | { kind: 'notStarted'; start: DateKey }
   | { kind: 'window'; verdict: Verdict; others: Verdict[]; shortWeek?: DateKey }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { expo } from '../../../app.json';
+import { Caption } from '../../components/basics/Caption';
 import { Emblem } from '../../components/basics/Emblem';
 import { Text } from '../../components/basics/Text';
 import { Card } from '../../components/layout/Card';
@@ -46,10 +47,10 @@ export function AboutScreen() {
           caption="No account, no tracking and no network connection."
         />
       </Card>
-      <Text variant="caption" tone="muted" centered>
+      <Caption centered>
         Set in Inter (SIL Open Font License), with Ionicons (MIT License). Public holidays are
         adapted from date-holidays by commenthol and contributors (CC BY-SA 4.0).
-      </Text>
+      </Caption>
     </ModalScreen>
   );
 }

@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native';
 import { PillButton } from '../../components/controls/PillButton';
 import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
-import { Row, SwitchRow } from '../../components/layout/Row';
+import { Row } from '../../components/layout/Row';
 import { Spread } from '../../components/layout/Spread';
-import { describeBackupPlace } from '../../core/backups';
-import { useActions, useAppState, useServices } from '../../hooks/useAppStore';
+import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
+import { AutoBackupRow } from '../shared/AutoBackupRow';
 
 export const BackupAdvice = memo(function BackupAdvice() {
-  const { backUpNow, turnOnAutoBackup, updateSettings } = useActions();
-  const { backupPlace } = useServices();
+  const { backUpNow, updateSettings } = useActions();
   const { run, failure } = useTask();
   const today = useAppState((state) => state.today);
   return (
@@ -27,14 +26,7 @@ export const BackupAdvice = memo(function BackupAdvice() {
         <PillButton label="Later" onPress={() => updateSettings({ backupAdvice: today })} />
         <PillButton label="Don’t ask" onPress={() => updateSettings({ backupAdvice: 'off' })} />
       </Spread>
-      <SwitchRow
-        icon="sync"
-        hue="WFH"
-        title="Automatic backup"
-        caption={describeBackupPlace(backupPlace)}
-        value={false}
-        onChange={() => run(turnOnAutoBackup)}
-      />
+      <AutoBackupRow />
       {failure && <Banner {...failure} />}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { StatusButtons } from '../../components/controls/StatusButtons';
 import { Tile } from '../../components/controls/Tile';
@@ -28,9 +29,9 @@ export function QuickFillCard({ mode, onChange }: Props) {
           onPress={() => onChange('CLEAR')}
         />
       </StatusButtons>
-      <Text variant="caption" tone="muted" growth="large">
+      <Caption growth="large">
         Pick a mode, then tap days, drag across them, or tap a weekday name.
-      </Text>
+      </Caption>
     </Card>
   );
 }

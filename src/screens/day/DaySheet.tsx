@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusButtons } from '../../components/controls/StatusButtons';
@@ -57,9 +58,9 @@ export function DaySheet({ route }: NativeStackScreenProps<StackRoutes, 'Day'>) 
               />
             )}
             {!status && edited && (
-              <Text variant="caption" tone="muted" growth="large" centered>
+              <Caption growth="large" centered>
                 Pick a status to save this note
-              </Text>
+              </Caption>
             )}
           </UnderSave>
         </>

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Text } from '../../components/basics/Text';
+import { Caption } from '../../components/basics/Caption';
 import { Button } from '../../components/controls/Button';
 import { Segmented } from '../../components/controls/Segmented';
 import { Banner } from '../../components/feedback/Banner';
@@ -155,9 +155,9 @@ export function ExportScreen() {
             <PeriodStepper range={range} onStep={(step) => setPeriod(stepPeriod(period, step))} />
           ))}
         {!error && (
-          <Text variant="caption" tone="muted">
+          <Caption>
             {count > 0 ? `${counted(count, 'day')} to export` : 'No days marked in this period'}
-          </Text>
+          </Caption>
         )}
       </Card>
       <Card dense>{owner.field}</Card>

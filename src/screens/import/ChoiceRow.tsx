@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
+import { Caption } from '../../components/basics/Caption';
 import { Icon, type IconName } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { TapShield } from '../../components/gestures/TapShield';
@@ -58,11 +59,7 @@ export function ChoiceRow<Value>({ title, caption, options, value, onChange }: P
       <View style={styles.row}>
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
-          {caption !== undefined && (
-            <Text variant="caption" tone="muted">
-              {caption}
-            </Text>
-          )}
+          {caption !== undefined && <Caption>{caption}</Caption>}
         </View>
         <Choice
           {...chosen}

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -68,9 +69,9 @@ export function FolderFiles({ run, onOpen }: Props) {
           <Text variant="strong" growth="large">
             {name}
           </Text>
-          <Text variant="caption" tone="muted" growth="large">
+          <Caption growth="large">
             {size === null ? when : `${when} · ${Math.ceil(size / 1024)} kB`}
-          </Text>
+          </Caption>
         </Tappable>
         {isBackup(name) && (
           <View style={styles.restore}>
@@ -109,9 +110,7 @@ export function FolderFiles({ run, onOpen }: Props) {
       )}
       {backups.length > 0 && (
         <Card title="Backups">
-          <Text variant="caption" tone="muted">
-            Your days and settings as they were before each import.
-          </Text>
+          <Caption>Your days and settings as they were before each import.</Caption>
           {backups.map(renderFile)}
         </Card>
       )}

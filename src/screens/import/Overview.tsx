@@ -35,9 +35,7 @@ function Count({ value, label }: { value: number | undefined; label: string }) {
       style={styles.count}
     >
       <Text variant="title">{value ?? '—'}</Text>
-      <Text variant="caption" tone="muted" growth="large">
-        {label}
-      </Text>
+      <Caption growth="large">{label}</Caption>
     </View>
   );
 }
@@ -74,9 +72,9 @@ export const Overview = memo(function Overview({ name, parsed, conflicts }: Prop
         <Caption>{`${counted(parsed.rangesFilled, 'range was', 'ranges were')} filled, on workdays only.`}</Caption>
       )}
       {parsed?.dateExample && (
-        <Text variant="caption" tone="muted">
+        <Caption>
           {`Dates such as ${parsed.dateExample.text} are read as ${formatDate(parsed.dateExample.date)}.`}
-        </Text>
+        </Caption>
       )}
       {parsed && parsed.notesShortened > 0 && (
         <Text variant="caption" tone="danger">

@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/basics/Text';
+import { Caption } from '../../components/basics/Caption';
 import { Tile } from '../../components/controls/Tile';
 import { Card } from '../../components/layout/Card';
 import { SwitchRow } from '../../components/layout/Row';
@@ -26,9 +26,7 @@ function Choices({
 }: PropsWithChildren<{ label: string; swatches?: boolean }>) {
   return (
     <View role="group" aria-label={label} style={styles.group}>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
       <View style={swatches ? styles.swatches : styles.tiles}>{children}</View>
     </View>
   );

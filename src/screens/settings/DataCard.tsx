@@ -5,13 +5,14 @@ import { Icon } from '../../components/basics/Icon';
 import { Text } from '../../components/basics/Text';
 import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
-import { LinkRow, SwitchRow } from '../../components/layout/Row';
-import { describeBackupPlace, describeLastBackup } from '../../core/backups';
-import { useActions, useAppState, useServices, useSetting } from '../../hooks/useAppStore';
+import { LinkRow } from '../../components/layout/Row';
+import { describeLastBackup } from '../../core/backups';
+import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useTask } from '../../hooks/useTask';
 import { hasNoEntries } from '../../storage/snapshot';
 import { RADIUS, SPACE } from '../../theme/scales';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { AutoBackupRow } from '../shared/AutoBackupRow';
 import { DeleteAllDialog } from './DeleteAllDialog';
 
 export function DataCard() {
@@ -19,11 +20,9 @@ export function DataCard() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const empty = useAppState(hasNoEntries);
-  const { backUpNow, turnOnAutoBackup, turnOffAutoBackup } = useActions();
-  const { backupPlace } = useServices();
+  const { backUpNow } = useActions();
   const { run, busy, failure } = useTask();
   const lastBackup = useAppState((state) => describeLastBackup(state.settings));
-  const automatic = useSetting('autoBackup')?.enabled === true;
   const [deleting, setDeleting] = useState(false);
 
   return (
@@ -42,14 +41,7 @@ export function DataCard() {
         disabled={empty || busy}
         onPress={() => run(backUpNow)}
       />
-      <SwitchRow
-        icon="sync"
-        hue="WFH"
-        title="Automatic backup"
-        caption={describeBackupPlace(backupPlace)}
-        value={automatic}
-        onChange={(on) => (on ? run(turnOnAutoBackup) : turnOffAutoBackup())}
-      />
+      <AutoBackupRow />
       {failure && <Banner {...failure} />}
       <LinkRow
         testID="open-export"

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { Segmented } from '../../components/controls/Segmented';
 import { Tappable } from '../../components/controls/Tappable';
@@ -71,11 +72,7 @@ export function WorkWeekCard() {
           );
         })}
       </View>
-      {workdays.length === 1 && (
-        <Text variant="caption" tone="muted">
-          A week needs at least one workday.
-        </Text>
-      )}
+      {workdays.length === 1 && <Caption>A week needs at least one workday.</Caption>}
       {appliesFrom}
       <EarlierValues rule="workdays" describe={nameWeekdays} />
       <FieldRow icon="today" hue="sky" title="First day of week">

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppStore';
@@ -27,9 +28,7 @@ export function RangeFields({ range, error, onChange }: Props) {
       <View style={styles.tiles}>
         {ENDS.map(({ end, label }) => (
           <View key={end} style={styles.tile}>
-            <Text aria-hidden variant="caption" tone="muted">
-              {label}
-            </Text>
+            <Caption aria-hidden>{label}</Caption>
             <DateTimeInput
               mode="date"
               label={label}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/basics/Caption';
 import { Text } from '../../components/basics/Text';
 import { Donut } from '../../components/charts/Donut';
 import { Card } from '../../components/layout/Card';
@@ -16,19 +17,15 @@ export function ShareCard({ summary }: { summary: Summary }) {
     <Card washed style={styles.card}>
       <Donut counts={counts} size={clamp(width * 0.35, 100, 150)} />
       <View testID="office-share" accessible style={styles.words}>
-        <Text variant="caption" tone="muted" growth="large">
-          Office share
-        </Text>
+        <Caption growth="large">Office share</Caption>
         <Text variant="hero" growth="boxed">
           {formatPercent(officeShare)}
         </Text>
-        <Text variant="caption" tone="muted" growth="large">
+        <Caption growth="large">
           {`${counts.WFO} of ${counted(counts.WFO + counts.WFH, 'working day')}`}
-        </Text>
+        </Caption>
         {planned > 0 && (
-          <Text variant="caption" tone="muted" growth="large">
-            {`${soFar}${counted(planned, 'day')} planned`}
-          </Text>
+          <Caption growth="large">{`${soFar}${counted(planned, 'day')} planned`}</Caption>
         )}
       </View>
     </Card>
