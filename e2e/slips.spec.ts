@@ -120,3 +120,19 @@ test('Save has one place, on a marked day and an unmarked one', async ({ app }) 
   }
   expect(places[0]).toEqual(places[1]);
 });
+
+test('a double tap that changes tab, or ends a banner, does nothing more', async ({ app }) => {
+  await app.setScreen(390, 844, 59, 34);
+  await app.open({ entries: MARCH });
+  const before = await app.stored('entries:2027-03');
+  await app.tap('tab-summary');
+  await app.press('Last month');
+  await app.doubleTap(app.button('Go to calendar'), app.button('February 2027'));
+  await app.tap('tab-settings');
+  await app.tap('reminder-switch');
+  await app.press("Don't allow");
+  await app.tap('tab-calendar');
+  await app.doubleTap(app.button('Dismiss'), app.button('February 2027'));
+  await app.day('2027-02-01').hover();
+  expect(await app.stored('entries:2027-03')).toEqual(before);
+});

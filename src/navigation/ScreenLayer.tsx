@@ -24,8 +24,6 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
   const covered = !useIsFocused() || dialog !== undefined;
   // Shutting a screen off restyles all of it, so that waits until what covers it has painted.
   const shut = useDeferredValue(covered) && covered;
-  const [hasChanged, setHasChanged] = useState(modal);
-  if (covered && !hasChanged) setHasChanged(true);
   const content = useRef<View>(null);
   const lastFocused = useRef<{ focus(): void }>(null);
 
@@ -59,7 +57,7 @@ export function ScreenLayer({ modal, children }: PropsWithChildren<{ modal: bool
           <CoverContext value={setDialog}>{children}</CoverContext>
         </View>
         {dialog?.element}
-        {hasChanged && <FingerShield key={String(covered)} />}
+        <FingerShield key={String(covered)} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -46,6 +46,7 @@ test('an allowance is added in Settings, warns in the snackbar, and is removed f
   expect(screen.getByTestId('allowance-0')).toHaveTextContent(/1 over.*2 taken · 2 planned/);
   await tap('allowance-0');
   await press('Remove allowance');
+  await press('Remove');
   expect(screen.queryByTestId('allowance-0')).toBeNull();
 });
 

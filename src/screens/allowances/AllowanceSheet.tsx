@@ -6,6 +6,7 @@ import { Text } from '../../components/basics/Text';
 import { Button } from '../../components/controls/Button';
 import { StatusDots } from '../../components/controls/StatusDots';
 import { TextField } from '../../components/controls/TextField';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
 import { UnderSave } from '../../components/layout/Sheet';
 import { Spread } from '../../components/layout/Spread';
 import { MAX_NAME_LENGTH, MAX_RANGE_DAYS } from '../../constants/limits';
@@ -31,6 +32,7 @@ export function AllowanceSheet({ route }: NativeStackScreenProps<StackRoutes, 'A
   const all = useSetting('allowances') ?? [];
   const today = useAppState((state) => state.today);
   const [isNew] = useState(index === all.length);
+  const [removing, setRemoving] = useState(false);
   const [name, setName] = useState(first.name);
   const [statuses, setStatuses] = useState(first.statuses);
   const [days, setDays] = useState(`${first.days}`);
@@ -68,7 +70,12 @@ export function AllowanceSheet({ route }: NativeStackScreenProps<StackRoutes, 'A
           />
           <UnderSave>
             {!isNew && (
-              <Button label="Remove allowance" look="plain" hue="danger" onPress={() => put()} />
+              <Button
+                label="Remove allowance"
+                look="plain"
+                hue="danger"
+                onPress={() => setRemoving(true)}
+              />
             )}
           </UnderSave>
         </>
@@ -121,6 +128,15 @@ export function AllowanceSheet({ route }: NativeStackScreenProps<StackRoutes, 'A
           />
         </View>
       </View>
+      {removing && !finished && (
+        <ConfirmDialog
+          title="Remove this allowance?"
+          message="Your days stay as they are."
+          confirmLabel="Remove"
+          onCancel={() => setRemoving(false)}
+          onConfirm={() => put()}
+        />
+      )}
     </SheetScreen>
   );
 }

@@ -18,6 +18,7 @@ import {
   weekdayName,
 } from '../../core/wording';
 import { useActions, useAppState } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../theme/useTheme';
 import type { DateKey } from '../../types/model';
 
@@ -32,9 +33,10 @@ interface Props {
 export const DayRow = memo(function DayRow({ date, search, first, last }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { narrow } = useLayout();
   const { markDays } = useActions();
   const { entry, holiday, weekday, isOpen } = useAppState((state) => dayOn(state, date));
-  const title = `${weekdayName(weekday)} ${dayNumberOf(date)}`;
+  const title = `${weekdayName(weekday, narrow && isOpen ? 'short' : 'long')} ${dayNumberOf(date)}`;
   const words = entry ? STATUS_INFO[entry.status].words : 'holiday';
   const text = dotted(holiday, entry?.note);
   const { before, match, after } = excerpt(text, search);

@@ -75,7 +75,7 @@ export function ExportScreen() {
 
   function start() {
     setSaved(undefined);
-    void owner.save();
+    owner.save();
     return exportAndShare({ format, range, includeNotes }, (name) => setSaved({ name, choices }));
   }
 

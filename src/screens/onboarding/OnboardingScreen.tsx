@@ -79,7 +79,7 @@ export function OnboardingScreen() {
           }
           style={styles.button}
         />
-        {page === LAST_PAGE && <TapShield />}
+        <TapShield after={page} />
       </View>
     </View>
   );

@@ -26,7 +26,7 @@ export function ReportSheet({ route }: NativeStackScreenProps<StackRoutes, 'Repo
 
   function create() {
     setShare(0);
-    void owner.save();
+    owner.save();
     return shareReport({ range, everyDay, notes, colors: hues }, setShare);
   }
 

@@ -1,17 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { TextField } from '../../components/controls/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useActions, useSetting } from '../../hooks/useAppStore';
 
-/** The optional name on reports and files. `save` remembers it. */
+/** The optional name on reports and files. `save` remembers it, and so does leaving. */
 export function useOwnerName() {
   const { updateSettings } = useActions();
   const saved = useSetting('ownerName');
   const [typed, setTyped] = useState(saved ?? '');
   const name = typed.trim() || undefined;
+  const save = () => void (name !== saved && updateSettings({ ownerName: name }));
+  const onLeave = useEffectEvent(save);
+  useEffect(() => () => onLeave(), []);
   return {
     name,
-    save: () => name !== saved && updateSettings({ ownerName: name }),
+    save,
     field: (
       <TextField
         label="Name (optional)"

@@ -22,6 +22,7 @@ export function SummaryScreen() {
     <TabScreen
       title="Summary"
       icon="pie-chart"
+      layoutKey={period.unit === 'custom' ? JSON.stringify(source.settings.customRange) : undefined}
       actions={
         summary?.total !== 0 && (
           <PillButton
