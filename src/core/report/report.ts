@@ -126,19 +126,21 @@ export function* writeReport(
   const summary = summarize(source, range) as Summary;
   const months = cutRange(source, range, startsMonth);
   const title = dotted('Work days', settings.ownerName);
-  yield 0.25;
+  yield 0.2;
+  const verdict = target(source, range);
+  yield 0.4;
   const figures = [
     totals(summary),
-    target(source, range),
+    verdict,
     allowances(source, range),
     monthTable(source, months),
     summary.planned > 0 &&
       markup`<small>Planned days are in brackets, and count in the office share.</small>`,
     lacksHolidays(settings, range) && markup`<small>${describeTableYears()}</small>`,
   ];
-  yield 0.5;
+  yield 0.6;
   const pictures = calendars(source, months);
-  yield 0.75;
+  yield 0.8;
   const days = months.flatMap((part) => dayTable(source, part, options));
 
   return markup`<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../components/basics/Caption';
+import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { Card } from '../../components/layout/Card';
 import { LinkRow, Row } from '../../components/layout/Row';
 import { STATUS_INFO, STATUSES } from '../../constants/statuses';
@@ -115,8 +116,10 @@ export const Figures = memo(function Figures({ source, range, summary }: Props) 
           />
         </Card>
       )}
-      {summary && <BreakdownCard source={source} range={range} />}
-      <AllowancesCard source={source} date={range.end} />
+      <BelowTheFold>
+        {summary && <BreakdownCard source={source} range={range} />}
+        <AllowancesCard source={source} date={range.end} />
+      </BelowTheFold>
     </>
   );
 });
