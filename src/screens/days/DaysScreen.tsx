@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     marginTop: -SPACE.xs,
     marginBottom: -SPACE.sm,
-    paddingLeft: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
     justifyContent: 'center',
   },
   list: { flex: 1 },
