@@ -1,9 +1,9 @@
-import type { DateKey, DateRange, Status } from '../types/model';
+import type { DateRange, Status } from '../types/model';
 import { dayNumberOf, lengthOf } from './dates';
 import { daysIn, type Day, type DaySource } from './day';
 import { countStatuses } from './entries';
 import { sumOf } from './numbers';
-import { rangeOfPeriod } from './periods';
+import { weekOf } from './periods';
 import { entriesOf, unknownMonthIn } from './summary';
 import { countWindow } from './target/count';
 import { hasWeeks, windowsOver } from './target/windows';
@@ -31,8 +31,10 @@ export function breakDown(source: DaySource, range: DateRange) {
   const byMonth = lengthOf(range) > MOST_WEEKLY_DAYS;
   const weeks = byMonth ? [] : windowsOver(source, range).filter(({ target }) => hasWeeks(target));
   const firstDay = weeks.at(-1)?.target.firstDayOfWeek ?? source.settings.firstDayOfWeek;
-  const weekOf = (date: DateKey) => rangeOfPeriod({ unit: 'week', offset: 0 }, date, firstDay);
-  const whole = { start: weekOf(range.start).start, end: weekOf(range.end).end };
+  const whole = {
+    start: weekOf(range.start, firstDay).start,
+    end: weekOf(range.end, firstDay).end,
+  };
   const shown = weeks.length > 0 && !unknownMonthIn(source, whole) ? whole : range;
 
   const bars = cutRange(

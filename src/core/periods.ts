@@ -49,6 +49,9 @@ export function rangeOfPeriod(period: Period, today: DateKey, firstDay: number):
   return monthsFrom(monthAt((Math.floor(monthIndex(today) / size) + period.offset) * size), size);
 }
 
+export const weekOf = (date: DateKey, firstDay: number) =>
+  rangeOfPeriod({ unit: 'week', offset: 0 }, date, firstDay);
+
 export const supportedPart = ({ start, end }: DateRange): DateRange => ({
   start: start < FIRST_DATE ? FIRST_DATE : start,
   end: end > LAST_DATE ? LAST_DATE : end,

@@ -5,7 +5,7 @@ import { ruleOn, spansOf } from './datedRules';
 import { laterOf, shiftDate } from './dates';
 import type { DaySource } from './day';
 import { firstEntry } from './log';
-import { rangeOfPeriod } from './periods';
+import { weekOf } from './periods';
 import { isSameTarget } from './target/editing';
 import { rangeOfWindow } from './target/windows';
 
@@ -38,7 +38,7 @@ export function changeDate(
   const starts = [ruleOn(settings, 'officeTarget', today), newTarget].flatMap((target) =>
     target ? rangeOfWindow(target, today, settings.firstDayOfWeek).start : [],
   );
-  const week = rangeOfPeriod({ unit: 'week', offset: 0 }, today, settings.firstDayOfWeek);
+  const week = weekOf(today, settings.firstDayOfWeek);
   // Today's window may have begun under an earlier target, whose own windows have ended.
   const targetSince =
     spansOf(settings, 'officeTarget').findLast(({ start }) => start <= today)?.start ?? FIRST_DATE;

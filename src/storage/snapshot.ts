@@ -48,11 +48,11 @@ export const areSettingsUnreadable = ({ unreadable }: Snapshot) =>
   unreadable.includes(SETTINGS_KEY);
 
 /** False while `settings` holds defaults in place of the user's own. */
-export const areSettingsKnown = ({ ready, unreadable, damaged, safetyOffer }: Snapshot) =>
-  ready &&
-  !unreadable.includes(SETTINGS_KEY) &&
-  !damaged.includes(SETTINGS_KEY) &&
-  !safetyOffer?.settings;
+export const areSettingsKnown = (snapshot: Snapshot) =>
+  snapshot.ready &&
+  !areSettingsUnreadable(snapshot) &&
+  !snapshot.damaged.includes(SETTINGS_KEY) &&
+  !snapshot.safetyOffer?.settings;
 
 export const hasStorageFault = (snapshot: Snapshot) =>
   snapshot.saveFailed ||
